@@ -1,0 +1,102 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { mergeClasses } from '../theme/mergeClasses';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { RowText } from './RowText';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+
+const SIZES = {
+  medium: {
+    className: 'min-h-12.5 px-4 py-2',
+    titleVariant: 'label',
+    valueVariant: 'caption',
+    valueColor: 'muted',
+  },
+  large: {
+    className: 'min-h-17 py-2.5 pr-4 pl-3',
+    titleVariant: 'heading',
+    valueVariant: 'label',
+    valueColor: 'foreground',
+  },
+} as const;
+
+type ListRowProps = {
+  title: string;
+  overline?: string;
+  subtitle?: string;
+  value?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Use `medium` for one of several rows in a Card, and `large` for its only content. */
+  size?: keyof typeof SIZES;
+  hasChevron?: boolean;
+  isDanger?: boolean;
+  /** Shows a spinner instead of the chevron and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** When the row is the only content of a Card, pass `onPress` to the Card instead. */
+  onPress?: () => void;
+  className?: string;
+};
+
+export function ListRow({
+  title,
+  overline,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  size = 'medium',
+  hasChevron = false,
+  isDanger = false,
+  isLoading = false,
+  isDisabled = false,
+  onPress,
+  className,
+}: ListRowProps): ReactElement {
+  const { className: sizeClassName, titleVariant, valueVariant, valueColor } = SIZES[size];
+  const rowClassName = mergeClasses(
+    'flex-row items-center gap-3',
+    sizeClassName,
+    isDisabled && 'opacity-45',
+    className,
+  );
+  const content = (
+    <>
+      {leading}
+      <RowText
+        title={title}
+        overline={overline}
+        subtitle={subtitle}
+        titleVariant={titleVariant}
+        titleColor={isDanger ? 'danger-text' : 'foreground'}
+      />
+      {value ? (
+        <Text variant={valueVariant} color={valueColor} className="max-w-1/3 text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {isLoading && <Spinner />}
+      {hasChevron && !isLoading && <Icon icon={ChevronRight} color="muted" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View className={rowClassName}>{content}</View>;
+  }
+  return (
+    <PressableScale
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={rowClassName}
+    >
+      {content}
+    </PressableScale>
+  );
+}

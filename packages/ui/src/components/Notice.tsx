@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { mergeClasses } from '../theme/mergeClasses';
+import { type Action, Button } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  error: { className: 'bg-danger-tint', color: 'danger-text', icon: CircleAlert, role: 'alert' },
+  info: { className: 'bg-neutral-tint', color: 'neutral-text', icon: Info, role: 'status' },
+  success: { className: 'bg-sage-tint', color: 'sage-text', icon: CircleCheck, role: 'status' },
+} as const;
+
+type NoticeProps = {
+  message: string;
+  variant?: keyof typeof VARIANTS;
+  /** Replaces the icon of `variant`. */
+  icon?: IconComponent;
+  action?: Action;
+  className?: string;
+};
+
+export function Notice({
+  message,
+  variant = 'info',
+  icon = VARIANTS[variant].icon,
+  action,
+  className,
+}: NoticeProps): ReactElement {
+  const { color, role } = VARIANTS[variant];
+  useAnnouncement(message);
+
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-3 rounded-notice py-2 pr-2 pl-4',
+        VARIANTS[variant].className,
+        className,
+      )}
+    >
+      <Icon icon={icon} color={color} />
+      <Text role={role} variant="control" color={color} className="flex-1 py-1.5">
+        {message}
+      </Text>
+      {action && <Button {...action} variant="secondary" size="small" className="max-w-1/2" />}
+    </View>
+  );
+}

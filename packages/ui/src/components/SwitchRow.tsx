@@ -1,0 +1,73 @@
+import { Switch } from 'heroui-native/switch';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { mergeClasses } from '../theme/mergeClasses';
+import { useColor } from '../theme/useColor';
+import { RowText } from './RowText';
+
+type SwitchRowProps = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A separate control between the title and the switch. */
+  accessory?: ReactNode;
+  isSelected: boolean;
+  onSelectedChange: (isSelected: boolean) => void;
+  isDisabled?: boolean;
+};
+
+export function SwitchRow({
+  title,
+  subtitle,
+  leading,
+  accessory,
+  isSelected,
+  onSelectedChange,
+  isDisabled = false,
+}: SwitchRowProps): ReactElement {
+  const offColor = useColor('outline');
+  const onColor = useColor('accent');
+
+  // The row has the switch role, so the indicator is hidden from screen readers.
+  const indicator = (
+    <View aria-hidden>
+      <Switch
+        tabIndex={-1}
+        hitSlop={8}
+        isSelected={isSelected}
+        isDisabled={isDisabled}
+        onSelectedChange={onSelectedChange}
+        animation={{ backgroundColor: { value: [offColor, onColor] } }}
+        className="h-7.5 w-12.5"
+      >
+        <Switch.Thumb animation={{ left: { value: 3 } }} className="h-6 w-6 shadow-control" />
+      </Switch>
+    </View>
+  );
+
+  // Screen readers cannot reach a control nested in another, so `accessory` is a sibling.
+  return (
+    <View className={mergeClasses('flex-row', isDisabled && 'opacity-45')}>
+      <Pressable
+        role="switch"
+        aria-label={title}
+        aria-checked={isSelected}
+        accessibilityHint={subtitle}
+        disabled={isDisabled}
+        onPress={() => onSelectedChange(!isSelected)}
+        className="min-h-12.5 flex-1 flex-row items-center gap-3 px-4 py-2 active:opacity-70"
+      >
+        {leading}
+        <RowText title={title} subtitle={subtitle} />
+        {accessory ? null : indicator}
+      </Pressable>
+      {accessory ? (
+        <View className="-ml-2 flex-row items-center gap-2 pr-4">
+          {accessory}
+          {indicator}
+        </View>
+      ) : null}
+    </View>
+  );
+}
