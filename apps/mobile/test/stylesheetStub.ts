@@ -1,0 +1,2 @@
+// Jest compiles no CSS, so every stylesheet import resolves to this empty module.
+export {};
