@@ -2,7 +2,7 @@
 
 from enum import IntEnum
 
-from sqlalchemy import Engine, make_url
+from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine, func, select
 
 POOL_SIZE = 10
@@ -15,7 +15,7 @@ class AdvisoryLock(IntEnum):
     FEEDBACK_LIMIT = 2
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str | URL) -> Engine:
     """Create an engine that fails quickly during an outage and reconnects after it."""
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),

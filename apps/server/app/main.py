@@ -1,9 +1,10 @@
 """The application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
@@ -11,7 +12,8 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from app.database import create_database_engine
+from app.database import POOL_SIZE, create_database_engine
+from app.dependencies import limit_database_concurrency
 from app.errors import handle_database_outage, handle_validation_error
 from app.feedback.forwarder import run_forwarder
 from app.feedback.router import router as feedback_router
@@ -38,8 +40,11 @@ def create_api() -> FastAPI:
             PoolTimeoutError: handle_database_outage,
         },
     )
-    for router in (packs_router, media_router, feedback_router, health_router):
-        api.include_router(router)
+    database_dependencies = [Depends(limit_database_concurrency, scope="function")]
+    api.include_router(packs_router, dependencies=database_dependencies)
+    api.include_router(media_router)
+    api.include_router(feedback_router, dependencies=database_dependencies)
+    api.include_router(health_router, dependencies=database_dependencies)
     return api
 
 
@@ -47,6 +52,7 @@ def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.database_semaphore = asyncio.Semaphore(POOL_SIZE)
     app.state.pack_list_cache = PackListCache(app.state.engine)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     if settings.cors_origins:
