@@ -5,6 +5,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, SecretStr, StringConstraints, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
 
 MailAddress = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9._+'-]+@[A-Za-z0-9.-]+$")]
 
@@ -15,6 +16,15 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_url_syntax(cls, value: str) -> str:
+        try:
+            make_url(value)
+        except ValueError as error:
+            raise ValueError("expected postgresql://user:password@host:port/database") from error
+        return value
 
 
 class StorageSettings(DatabaseSettings):

@@ -40,6 +40,7 @@ def build_mail(settings: Settings, feedback: FeedbackRow) -> EmailMessage:
     mail["Message-ID"] = f"<{feedback.id}@{sender_domain}>"
     mail.set_content(
         f"App version: {feedback.app_version}\nPlatform: {feedback.platform}\n\n{feedback.message}",
-        cte="quoted-printable",
+        # In any other encoding, smtplib prefixes ">" to a line that starts with "From ".
+        cte="base64",
     )
     return mail
