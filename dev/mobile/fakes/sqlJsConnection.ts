@@ -13,8 +13,12 @@ type ExecutionResult<Row> = {
 /**
  * Adapts sql.js to the part of expo-sqlite that Drizzle's driver calls. As in expo-sqlite, an
  * execution steps once, and the statement stays active until its remaining rows are read.
+ * `onExecute` is called before each execution.
  */
-export function createSqlJsConnection(database: Database): SqliteConnection {
+export function createSqlJsConnection(
+  database: Database,
+  onExecute?: () => void,
+): SqliteConnection {
   const rowIdStatement = database.prepare('SELECT last_insert_rowid()');
 
   function getLastInsertRowId(): number {
@@ -28,6 +32,7 @@ export function createSqlJsConnection(database: Database): SqliteConnection {
     parameters: SqlValue[],
     readRow: () => Row,
   ): ExecutionResult<Row> {
+    onExecute?.();
     statement.bind(parameters);
     const firstRow = statement.step() ? readRow() : null;
 
@@ -46,6 +51,7 @@ export function createSqlJsConnection(database: Database): SqliteConnection {
 
   return {
     execSync: sql => {
+      onExecute?.();
       database.exec(sql);
     },
     prepareSync: sql => {

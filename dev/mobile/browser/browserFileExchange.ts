@@ -1,0 +1,19 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileExchange } from '@/services/files/fileExchange';
+
+export const browserFileExchange: FileExchange = {
+  shareJsonFile: async (fileName, json) => {
+    const link = document.createElement('a');
+    link.download = fileName;
+    link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+
+  pickFile: async () => {
+    const { assets } = await getDocumentAsync({ base64: false });
+    const file = assets?.[0]?.file;
+    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
+  },
+};
