@@ -47,15 +47,15 @@ export function Dialog({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            className="w-full max-w-100 grow-0"
+            className="w-full max-w-100"
             contentContainerClassName="py-3"
-            style={{ marginBottom: insets.bottom }}
+            style={{ flexGrow: 0, marginBottom: insets.bottom }}
           >
             <HeroDialog.Content
               isSwipeable={false}
               animation={CONTENT_ANIMATION}
               onAccessibilityEscape={onClose}
-              className="gap-5 rounded-main border border-border p-6"
+              className="gap-5 rounded-main border border-border p-6 shadow-none"
             >
               <View className="gap-2">
                 <HeroDialog.Title maxFontSizeMultiplier={1.75} className="type-title">

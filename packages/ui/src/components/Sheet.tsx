@@ -7,13 +7,15 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useColor } from '../theme/useColor';
 import { Text } from './Text';
 
-// The sheet is a native view, which takes its shape as props rather than class names.
+// The sheet is a native view, which takes its appearance as props rather than class names.
 const CORNER_RADIUS = 32;
+const DIM_OPACITY = 0.4;
+const MAX_HEIGHT_FRACTION = 0.9;
 const GRABBER_OPTIONS = { width: 40, height: 5, topMargin: 10, adaptive: false };
 
 type SheetProps = {
@@ -33,6 +35,7 @@ export function Sheet(props: SheetProps): ReactElement {
   const isPresentedRef = useRef(false);
   const backgroundColor = useColor('sheet');
   const grabberColor = useColor('outline');
+  const windowHeight = useWindowDimensions().height;
 
   // The last open content stays during the closing animation, so the caller can clear it at once.
   const [lastOpenProps, setLastOpenProps] = useState(props);
@@ -61,6 +64,8 @@ export function Sheet(props: SheetProps): ReactElement {
       scrollableRef={scrollRef}
       backgroundColor={backgroundColor}
       cornerRadius={CORNER_RADIUS}
+      dimOpacity={DIM_OPACITY}
+      maxContentHeight={windowHeight * MAX_HEIGHT_FRACTION}
       grabberOptions={{ ...GRABBER_OPTIONS, color: grabberColor }}
       onDidDismiss={handleDidDismiss}
       style={{ flexShrink: 1 }}
