@@ -13,9 +13,9 @@ type ScreenHeaderProps = {
 
 export function ScreenHeader({ leadingButton, title, trailing }: ScreenHeaderProps): ReactElement {
   return (
-    <View className="min-h-15 flex-row items-center gap-3 px-5 py-2">
+    <View className="min-h-15 flex-row flex-wrap items-center gap-3 px-5 py-2">
       {leadingButton && <IconButton {...leadingButton} />}
-      <View className="flex-1">
+      <View className="min-w-18 flex-1">
         {typeof title === 'string' ? (
           // The header does not scroll, so its title scales less than body text.
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
@@ -25,7 +25,7 @@ export function ScreenHeader({ leadingButton, title, trailing }: ScreenHeaderPro
           title
         )}
       </View>
-      {trailing}
+      {trailing ? <View className="ml-auto flex-row items-center gap-3">{trailing}</View> : null}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import { Switch } from 'heroui-native/switch';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { mergeClasses } from '../theme/mergeClasses';
 import { useColor } from '../theme/useColor';
 import { RowText } from './RowText';
+
+// At a font scale of 1. With less room than this, `accessory` wraps onto its own line.
+const MIN_LABEL_WIDTH = 150;
 
 type SwitchRowProps = {
   title: string;
@@ -28,6 +31,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const offColor = useColor('outline');
   const onColor = useColor('accent');
+  const { fontScale } = useWindowDimensions();
 
   // The row has the switch role, so the indicator is hidden from screen readers.
   const indicator = (
@@ -48,7 +52,7 @@ export function SwitchRow({
 
   // Screen readers cannot reach a control nested in another, so `accessory` is a sibling.
   return (
-    <View className={mergeClasses('flex-row', isDisabled && 'opacity-45')}>
+    <View className={mergeClasses('flex-row flex-wrap justify-end', isDisabled && 'opacity-45')}>
       <Pressable
         role="switch"
         aria-label={title}
@@ -57,13 +61,14 @@ export function SwitchRow({
         disabled={isDisabled}
         onPress={() => onSelectedChange(!isSelected)}
         className="min-h-12.5 flex-1 flex-row items-center gap-3 px-4 py-2 active:opacity-70"
+        style={{ minWidth: MIN_LABEL_WIDTH * Math.min(fontScale, 2) }}
       >
         {leading}
         <RowText title={title} subtitle={subtitle} />
         {accessory ? null : indicator}
       </Pressable>
       {accessory ? (
-        <View className="-ml-2 flex-row items-center gap-2 pr-4">
+        <View className="-ml-2 flex-row items-center gap-2 py-0.5 pr-4">
           {accessory}
           {indicator}
         </View>
