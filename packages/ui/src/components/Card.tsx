@@ -5,11 +5,12 @@ import { mergeClasses } from '../theme/mergeClasses';
 import { PressableScale } from './PressableScale';
 
 const VARIANT_CLASSES = {
-  surface: 'rounded-card border border-border bg-surface p-4',
-  main: 'rounded-main bg-main p-4.5 shadow-card',
+  surface: 'rounded-card border border-border bg-surface',
+  main: 'rounded-main bg-main shadow-card',
 };
 
-const PADDING_CLASSES = { default: '', rows: 'px-0 py-1', none: 'p-0' };
+// `none` is not `p-0`: on a phone that sets each edge, which overrides a caller's `px-*` or `py-*`.
+const PADDING_CLASSES = { default: 'p-4', wide: 'p-4.5', rows: 'py-1', none: '' };
 
 type CardProps = ViewProps & {
   variant?: keyof typeof VARIANT_CLASSES;
@@ -21,7 +22,7 @@ type CardProps = ViewProps & {
 
 export function Card({
   variant = 'surface',
-  padding = 'default',
+  padding = variant === 'main' ? 'wide' : 'default',
   onPress,
   className,
   ...viewProps
