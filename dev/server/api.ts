@@ -26,7 +26,7 @@ export async function startApi(
   const args = ['-m', 'app', 'serve', '--host', host, '--port', String(port)];
   const child = spawn(getPythonPath(), args, {
     cwd: SERVER_DIRECTORY,
-    stdio: ['ignore', 'inherit', 'pipe'],
+    stdio: ['ignore', 'ignore', 'pipe'],
     env: {
       ...process.env,
       DATABASE_URL: storage.databaseUrl,

@@ -15,7 +15,9 @@ function readPort(name: string, defaultPort: number): number {
 
 /** Runs Expo on this terminal, so that its QR code and keys work, and returns its exit code. */
 async function runExpo(port: number, stopSignal: AbortSignal): Promise<number> {
-  const expo = spawn('npm', ['run', 'start', '-w', 'dev/mobile', '--', '--port', String(port)], {
+  // Bash replaces itself with Expo. Debian's sh would stay in between and not forward SIGTERM.
+  const npmArgs = ['run', 'start', '-w', 'dev/mobile', '--script-shell', 'bash'];
+  const expo = spawn('npm', [...npmArgs, '--', '--port', String(port)], {
     cwd: REPOSITORY_DIRECTORY,
     // A development build needs none of Expo's online services.
     env: { EXPO_OFFLINE: '1', ...process.env },
