@@ -37,7 +37,7 @@ export function BrowserTimePicker({
         aria-label={title}
         value={value}
         onChange={event => setEditedValue(event.target.value)}
-        className="type-display self-center rounded-card bg-surface p-4 text-foreground"
+        className="type-display my-2 self-center rounded-card bg-surface p-4 text-foreground outline-accent dark:scheme-dark"
       />
     </Sheet>
   );

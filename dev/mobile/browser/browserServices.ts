@@ -36,14 +36,16 @@ function createRandom({ seed }: Scenario): RandomSource {
   return { ...deviceRandom, getUint32: createSeededRandom(seed).getUint32 };
 }
 
+/** Every caller gets one connection, because two in-memory copies would overwrite each other. */
 function createDatabaseOpener(scenario: Scenario): Services['openSqliteConnection'] {
+  const connectionPromise = openBrowserSqliteConnection();
   let attemptCount = 0;
   return async () => {
     attemptCount += 1;
     if (scenario.shouldFailFirstDatabaseOpen && attemptCount === 1) {
       throw new Error('The database did not open because the URL has database=fail');
     }
-    return openBrowserSqliteConnection();
+    return connectionPromise;
   };
 }
 
