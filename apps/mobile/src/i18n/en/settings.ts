@@ -1,0 +1,55 @@
+export const settings = {
+  title: 'Settings',
+  section: { workout: 'Workout', reminder: 'Reminder', app: 'App', premium: 'Premium' },
+  repScale: { title: 'Rep scale', easy: 'Easy ×0.7', normal: 'Normal ×1', hard: 'Hard ×1.3' },
+  sound: 'Sound',
+  speech: 'Say each exercise',
+  autoContinue: 'Continue automatically',
+  autoContinueHint: 'After a countdown, in Endless and sets',
+  reminder: {
+    title: 'Daily reminder',
+    time: 'Reminder time',
+    timeLabel: 'Reminder time, {{time}}',
+    denied: 'Notifications are off for Pipstep.',
+    openSettings: 'Open settings',
+    notificationTitle: 'Pipstep',
+    notificationBody: 'The dice are ready when you are.',
+  },
+  packs: {
+    check: 'Check for new exercise packs',
+    upToDate: "You're up to date",
+    added: 'Added {{name}}',
+    updated: 'Updated {{name}}',
+  },
+  demos: {
+    download: 'Download all demos',
+    count: '{{count}} of {{total}} saved for offline use',
+    progress: 'Demo download',
+    cancel: 'Cancel download',
+  },
+  premium: { owned: 'Unlocked', notOwned: 'See what it adds', restore: 'Restore purchase' },
+  feedback: {
+    title: 'Send feedback',
+    label: 'Your idea or feedback',
+    placeholder: 'What would make Pipstep better for you?',
+    privacy:
+      "We receive only your message, the app's version and your kind of phone. Add an email address if you'd like a reply.",
+    tooLong: 'Use {{limit, number}} characters or fewer',
+    send: 'Send',
+    sentTitle: 'Thank you',
+    sentMessage: 'Your message is on its way to the people who make Pipstep.',
+  },
+  erase: {
+    title: 'Erase all data',
+    dialogTitle: 'Erase all data?',
+    message:
+      "This removes your workouts, sets, progress and settings from this phone, and can't be undone. Premium stays.",
+    keyword: 'ERASE',
+    label: 'Type ERASE to confirm',
+    confirm: 'Erase everything',
+    finished: 'All data erased',
+  },
+  version: 'Pipstep {{version}}',
+  safety:
+    'Move within your comfort and stop if anything hurts. If you have a health condition or are pregnant, ask a doctor first.',
+} as const;
