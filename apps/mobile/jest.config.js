@@ -15,6 +15,8 @@ const UNTRANSPILED_PACKAGES = [
   '@lodev09',
   'uuid',
   'lucide-react-native',
+  'fast-check',
+  'pure-rand',
 ];
 
 const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'] }];
