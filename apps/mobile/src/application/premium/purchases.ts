@@ -1,0 +1,71 @@
+import type { AppContext } from '@/application/appContext';
+import { loadCatalog } from '@/application/storedState';
+import { updateProfile } from '@/data/progressQueries';
+import {
+  PREMIUM_PRODUCT_ID,
+  type Billing,
+  type BillingError,
+  type Product,
+  type PurchaseResult,
+  type RestoreResult,
+} from '@/services/billing/billing';
+
+export type PremiumProductResult =
+  { status: 'success'; product: Product } | { status: BillingError };
+
+export type PurchaseStatus = PurchaseResult['status'] | RestoreResult['status'];
+
+/** Reports store faults. Being offline, cancelling and having no store are not faults. */
+function reportFailure(context: AppContext, methodName: keyof Billing, status: string): void {
+  if (status === 'failed' || status === 'timedOut') {
+    context.services.crashReporter.recordError(
+      new Error(`Billing.${methodName} returned status "${status}"`),
+    );
+  }
+}
+
+function savePremium({ database, store }: AppContext, premium: boolean): void {
+  updateProfile(database, { premium });
+  store.setState({ catalog: loadCatalog(database) });
+}
+
+export async function fetchPremiumProduct(context: AppContext): Promise<PremiumProductResult> {
+  const result = await context.services.billing.getProducts();
+  reportFailure(context, 'getProducts', result.status);
+  if (result.status !== 'success') {
+    return result;
+  }
+  const product = result.products.find(({ id }) => id === PREMIUM_PRODUCT_ID);
+  return product ? { status: 'success', product } : { status: 'unavailable' };
+}
+
+export async function buyPremium(context: AppContext): Promise<PurchaseStatus> {
+  const { status } = await context.services.billing.buy(PREMIUM_PRODUCT_ID);
+  reportFailure(context, 'buy', status);
+  if (status === 'success') {
+    savePremium(context, true);
+  }
+  return status;
+}
+
+export async function restorePremium(context: AppContext): Promise<PurchaseStatus> {
+  const { status } = await context.services.billing.restore();
+  reportFailure(context, 'restore', status);
+  if (status === 'success') {
+    savePremium(context, true);
+  }
+  return status;
+}
+
+/** Only a definite answer changes the entitlement; an error never does. */
+export async function refreshEntitlement(context: AppContext): Promise<void> {
+  // Read before the request, so that a stale "notEntitled" cannot undo a purchase made meanwhile.
+  const wasPremium = context.store.getState().catalog.isPremium;
+  const { status } = await context.services.billing.isEntitled();
+  reportFailure(context, 'isEntitled', status);
+  if (status === 'entitled' && !wasPremium) {
+    savePremium(context, true);
+  } else if (status === 'notEntitled' && wasPremium) {
+    savePremium(context, false);
+  }
+}
