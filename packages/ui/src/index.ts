@@ -12,7 +12,7 @@ export { Notice } from './components/Notice';
 export { PressableScale } from './components/PressableScale';
 export { ProgressBar } from './components/ProgressBar';
 export { ProgressRing } from './components/ProgressRing';
-export { Screen, SCREEN_GAP, SCREEN_PADDING } from './components/Screen';
+export { Screen, type ScrollProps } from './components/Screen';
 export { ScreenHeader } from './components/ScreenHeader';
 export { SearchField } from './components/SearchField';
 export { SectionHeader } from './components/SectionHeader';

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses } from '../theme/mergeClasses';
+import type { TextColorToken } from '../theme/tokens';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { RowText } from './RowText';
@@ -34,7 +35,7 @@ type ListRowProps = {
   /** Use `medium` for one of several rows in a Card, and `large` for its only content. */
   size?: keyof typeof SIZES;
   hasChevron?: boolean;
-  isDanger?: boolean;
+  titleColor?: TextColorToken;
   /** Shows a spinner instead of the chevron and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -52,7 +53,7 @@ export function ListRow({
   trailing,
   size = 'medium',
   hasChevron = false,
-  isDanger = false,
+  titleColor,
   isLoading = false,
   isDisabled = false,
   onPress,
@@ -73,7 +74,7 @@ export function ListRow({
         overline={overline}
         subtitle={subtitle}
         titleVariant={titleVariant}
-        titleColor={isDanger ? 'danger-text' : 'foreground'}
+        titleColor={titleColor}
       />
       {value ? (
         <Text variant={valueVariant} color={valueColor} className="max-w-1/3 text-right">

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export const SCREEN_PADDING = 20;
-export const SCREEN_GAP = 12;
+const SCREEN_PADDING = 20;
+const SCREEN_GAP = 12;
 
-type ScrollProps = {
+export type ScrollProps = {
   contentContainerStyle: ViewStyle;
   keyboardShouldPersistTaps: 'handled';
 };

@@ -1,0 +1,40 @@
+import type { Exercise } from '@pipstep/catalog';
+import { Icon, mergeClasses, TONE_TINT_CLASSES } from '@pipstep/ui';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMediaFile } from '@/hooks/useMediaFile';
+
+import { CATEGORY_APPEARANCE } from './appearance';
+
+type ExerciseThumbnailProps = {
+  exercise: Exercise;
+  className?: string;
+};
+
+/** Shows the category tile until the thumbnail is cached. */
+export function ExerciseThumbnail({
+  exercise,
+  className = 'size-13',
+}: ExerciseThumbnailProps): ReactElement {
+  const { uri, evictFile } = useMediaFile(exercise.mediaId, 'thumbnail');
+  const { icon, tone } = CATEGORY_APPEARANCE[exercise.category];
+
+  return (
+    <View
+      aria-hidden
+      className={mergeClasses(
+        'items-center justify-center overflow-hidden rounded-thumbnail',
+        uri ? 'bg-clip' : TONE_TINT_CLASSES[tone],
+        className,
+      )}
+    >
+      {uri ? (
+        <Image source={{ uri }} onError={evictFile} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon icon={icon} size={24} color={`${tone}-text`} />
+      )}
+    </View>
+  );
+}
