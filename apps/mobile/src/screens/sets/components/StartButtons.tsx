@@ -1,0 +1,39 @@
+import { Button } from '@pipstep/ui';
+import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { WorkoutSet } from '@/domain/sets/workoutSet';
+import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+
+type StartButtonsProps = {
+  set: WorkoutSet;
+  isDisabled: boolean;
+};
+
+export function StartButtons({ set, isDisabled }: StartButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { openNewWorkout } = useWorkoutLauncher();
+
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        variant="secondary"
+        icon={Shuffle}
+        label={t('sets.detail.shuffleStart')}
+        isDisabled={isDisabled}
+        onPress={() => openNewWorkout({ mode: 'set', set, isShuffled: true })}
+        className="flex-1 px-3"
+      />
+      <Button
+        icon={Play}
+        label={t('sets.detail.start')}
+        isDisabled={isDisabled}
+        onPress={() => openNewWorkout({ mode: 'set', set, isShuffled: false })}
+        className="flex-1 px-3"
+      />
+    </View>
+  );
+}
