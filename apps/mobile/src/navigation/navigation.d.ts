@@ -1,0 +1,7 @@
+import type { RootRoutes } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}
