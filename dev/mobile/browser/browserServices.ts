@@ -1,3 +1,5 @@
+import '../preview.css';
+
 import { createMMKV } from 'react-native-mmkv';
 
 import { createApiClient } from '@/services/api/createApiClient';
@@ -15,6 +17,7 @@ import { getDevApiUrl } from '../apiUrl';
 import { consoleCrashReporter as crashReporter } from '../fakes/consoleCrashReporter';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createSeededRandom } from '../fakes/seededRandom';
+import { writeSampleHistory } from '../sampleHistory';
 import { openBrowserSqliteConnection } from './browserDatabase';
 import { createBrowserDeviceInfo } from './browserDeviceInfo';
 import { browserFileExchange } from './browserFileExchange';
@@ -54,7 +57,7 @@ export async function createBrowserServices(): Promise<Services> {
   const apiUrl = scenario.apiUrl ?? getDevApiUrl(window.location.host);
   if (scenario.hasPhoneInsets) applyPhoneInsets();
 
-  return {
+  const services: Services = {
     api: createApiClient({ baseUrl: apiUrl, crashReporter }),
     billing: createBilling(scenario),
     clock: systemClock,
@@ -72,4 +75,6 @@ export async function createBrowserServices(): Promise<Services> {
     speech: createDeviceSpeech(crashReporter),
     TimePicker: BrowserTimePicker,
   };
+  if (scenario.hasSampleHistory) await writeSampleHistory(services);
+  return services;
 }

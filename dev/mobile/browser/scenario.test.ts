@@ -5,6 +5,7 @@ it('returns the default scenario for an empty query string', () => {
     apiUrl: null,
     billingOptions: { delayMs: 0 },
     hasPhoneInsets: false,
+    hasSampleHistory: false,
     isNotificationPermissionGranted: true,
     isPremiumOwned: false,
     seed: null,

@@ -32,6 +32,7 @@ const parametersSchema = z.object({
   billing: z.optional(z.enum(Object.keys(BILLING_SCENARIOS) as BillingScenarioName[])),
   billingDelay: z.optional(integerSchema.check(z.nonnegative())),
   database: z.optional(z.literal('fail')),
+  history: z.optional(z.literal('sample')),
   insets: z.optional(z.literal('phone')),
   notifications: z.optional(z.literal('denied')),
   premium: z.optional(z.literal('owned')),
@@ -42,6 +43,7 @@ export type Scenario = {
   apiUrl: string | null;
   billingOptions: Partial<FakeBillingOptions>;
   hasPhoneInsets: boolean;
+  hasSampleHistory: boolean;
   isNotificationPermissionGranted: boolean;
   isPremiumOwned: boolean;
   seed: number | null;
@@ -64,6 +66,7 @@ export function parseScenario(queryString: string): Scenario {
       delayMs: parameters.billingDelay ?? 0,
     },
     hasPhoneInsets: parameters.insets === 'phone',
+    hasSampleHistory: parameters.history === 'sample',
     isNotificationPermissionGranted: parameters.notifications !== 'denied',
     isPremiumOwned: parameters.premium === 'owned',
     seed: parameters.seed ?? null,
