@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Category } from '@pipstep/catalog';
 import type { HairStyle } from '../pose/types';
 
 export interface Appearance {
@@ -10,13 +11,12 @@ export interface Appearance {
 }
 
 /** The category fill colours of the app's theme. */
-const TOP_COLORS = {
+const TOP_COLORS: Record<Category, string> = {
   fullBodyCore: '#E2542C',
   legsGlutes: '#B5841F',
   cardioHiit: '#C9507A',
   mobilityYoga: '#6A8F55',
 };
-export type Category = keyof typeof TOP_COLORS;
 
 const HAIR = {
   black: '#25201D',

@@ -10,7 +10,7 @@ export const SHORTS_THICKNESS = 0.004;
 
 const HEM_RAMP_LENGTH = 0.012;
 /** A crew neck: a plane that slopes down toward the chest, within a cylinder around the neck. */
-const NECKLINE = { y: 0.527, slope: 0.36, radius: 0.082 };
+const NECKLINE = { y: 0.517, slope: 0.2, radius: 0.086 };
 
 /** Fraction of the cloth thickness at `depth` metres inside a hem. */
 export function calculateHemWeight(depth: number): number {

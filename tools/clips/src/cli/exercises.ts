@@ -1,18 +1,11 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { createAppearance, type Appearance, type Category } from '../body/appearance';
+import type { Exercise as CatalogEntry, Pack } from '@pipstep/catalog';
+import { createAppearance, type Appearance } from '../body/appearance';
 import type { Clip } from '../pose/types';
 import { findStructureErrors } from '../validation/structure';
 import { PACK_DIRECTORY, POSE_DIRECTORY } from './paths';
-
-/** The fields of a pack's exercise that the renderer reads. The catalog's tests validate them. */
-interface CatalogEntry {
-  id: string;
-  category: Category;
-  instructions: string;
-  mediaId: string;
-}
 
 export interface Exercise extends CatalogEntry {
   clip: Clip;
@@ -28,7 +21,7 @@ function listBaseNames(directory: string, extension: string): string[] {
 function readCatalogEntries(): CatalogEntry[] {
   return listBaseNames(PACK_DIRECTORY, '.json').flatMap(packId => {
     const text = readFileSync(join(PACK_DIRECTORY, `${packId}.json`), 'utf8');
-    return (JSON.parse(text) as { exercises: CatalogEntry[] }).exercises;
+    return (JSON.parse(text) as Pack).exercises;
   });
 }
 

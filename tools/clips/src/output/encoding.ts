@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { FRAMES_PER_SECOND } from '../pose/timing';
 
@@ -47,7 +47,7 @@ async function encodeImages(
   outputPath: string,
 ): Promise<void> {
   await mkdir(dirname(outputPath), { recursive: true });
-  const temporaryPath = `${outputPath}.${process.pid}.tmp`;
+  const temporaryPath = join(dirname(outputPath), `.${basename(outputPath)}.${process.pid}.tmp`);
   const input = {
     loglevel: 'error',
     f: 'rawvideo',

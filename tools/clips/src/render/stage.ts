@@ -4,12 +4,12 @@ import { createWallPlane } from '../pose/wall';
 
 export const MAT_THICKNESS = 0.014;
 const SQUARE_MAT_SIZE = 0.9;
-const LONG_MAT = { length: 1.8, width: 0.76 };
+const LONG_MAT = { length: 1.45, width: 0.76 };
 /** The mat lies under every point of the figure that is lower than this. */
-const FOOTPRINT_HEIGHT = 0.12;
+const FOOTPRINT_HEIGHT = 0.06;
 /** A figure that stays below this height does floor work, with the mat under its whole length. */
 const FLOOR_WORK_HEIGHT = 1.1;
-const MAT_MARGIN = 0.06;
+const MAT_MARGIN = 0.07;
 const WALL = { thickness: 0.04, minHeight: 1, headroom: 0.08, overhang: 0.1 };
 
 /** The solid objects around the figure. The top of the mat is y = 0. */
