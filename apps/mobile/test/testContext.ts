@@ -1,14 +1,14 @@
 import { bundledPacks, type Exercise } from '@pipstep/catalog';
 
 import type { AppContext } from '@/application/appContext';
+import { restoreBackup } from '@/application/backup/restoreBackup';
 import { launchApp } from '@/application/launchApp';
 import { recordWorkout } from '@/application/progress/recordWorkout';
 import { saveUserSet } from '@/application/sets/userSets';
 import { loadCatalog } from '@/application/storedState';
-import { finishActiveWorkout } from '@/application/workout/endWorkout';
-import { startWorkout } from '@/application/workout/startWorkout';
 import { performWorkoutAction } from '@/application/workout/updateWorkout';
 import { savePack } from '@/data/packQueries';
+import { parseBackup } from '@/domain/backup/parseBackup';
 import type { EndedWorkout } from '@/domain/workout/endedWorkout';
 import type { ActiveWorkout, Turn } from '@/domain/workout/types';
 import type { WorkoutRewards } from '@/domain/workout/workoutSummary';
@@ -48,12 +48,6 @@ export function completeActiveTurn(context: AppContext): void {
   performWorkoutAction(context, { type: 'complete', turnId: getActiveTurn(context).id });
 }
 
-export function performSingleWorkout(context: AppContext): void {
-  startWorkout(context, { mode: 'single' });
-  completeActiveTurn(context);
-  finishActiveWorkout(context);
-}
-
 export function seedWorkout(
   { database, services }: AppContext,
   overrides: Partial<EndedWorkout> = {},
@@ -66,6 +60,14 @@ export function seedUserSets(context: AppContext, count: number): void {
   for (let setNumber = 1; setNumber <= count; setNumber += 1) {
     saveUserSet(context, { name: `Set ${setNumber}`, exerciseIds: ['squat'] });
   }
+}
+
+export async function restoreBackupText(context: AppContext, text: string): Promise<void> {
+  const result = parseBackup(text);
+  if (result.status !== 'valid') {
+    throw new Error(`Expected a valid backup, got ${JSON.stringify(result)}`);
+  }
+  await restoreBackup(context, result.backup);
 }
 
 /** Makes every later insert into `tableName` fail. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSeededRandom } from '@dev/mobile/fakes/seededRandom';
 import { buildExercise, buildExercises, buildFreeCatalog, buildRollInputs } from '@test/builders';
