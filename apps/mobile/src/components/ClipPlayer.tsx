@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
-import { useAppContext } from '@/hooks/useAppContext';
+import { useIsForeground } from '@/hooks/useIsForeground';
 
 type ClipPlayerProps = {
   /** Use it as the component's `key` too: the player's setup does not run again for a new source. */
@@ -13,9 +13,8 @@ type ClipPlayerProps = {
 };
 
 export function ClipPlayer({ uri, onFirstFrame, onError }: ClipPlayerProps): ReactElement {
-  const { lifecycle } = useAppContext().services;
-  const lifecycleState = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState);
-  const isVisible = useIsFocused() && lifecycleState === 'foreground';
+  const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
   const player = useVideoPlayer(uri, newPlayer => {
     newPlayer.muted = true;
     newPlayer.loop = true;

@@ -7,11 +7,12 @@ import { listCountdownCues, type CountdownCue } from '@/domain/workout/countdown
 import type { Turn } from '@/domain/workout/types';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSetting } from '@/hooks/useAppStore';
+import { useIsForeground } from '@/hooks/useIsForeground';
 
 import { announceText } from './announceText';
 import { useWorkoutDispatch } from './useWorkoutDispatch';
 
-/** Timers stall in the background and fire on return. A cue later than this is dropped. */
+/** A cue that is later than this, as after a stay in the background, is dropped. */
 const MAX_CUE_DELAY_MS = 900;
 /** A timer can fire a few milliseconds early, when the countdown has not yet ended. */
 const TIMER_MARGIN_MS = 30;
@@ -20,13 +21,14 @@ const TIMER_MARGIN_MS = 30;
 export function useCountdownCues(turn: Turn): void {
   const { t } = useTranslation();
   const context = useAppContext();
-  const { clock, lifecycle } = context.services;
+  const { clock } = context.services;
   const dispatchAction = useWorkoutDispatch();
   const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const isAutoContinueOn = useSetting('isAutoContinueOn');
 
   const handleCue = useEffectEvent(({ type, time }: CountdownCue) => {
-    if (lifecycle.getState() === 'background' || clock.getTime() - time > MAX_CUE_DELAY_MS) {
+    if (clock.getTime() - time > MAX_CUE_DELAY_MS) {
       return;
     }
     playCue(context, type);
@@ -38,10 +40,14 @@ export function useCountdownCues(turn: Turn): void {
     }
   });
 
+  // Timers stall in the background, so they are set again from the deadline on each return.
   useEffect(() => {
+    if (!isForeground) {
+      return;
+    }
     const timeoutIds = listCountdownCues(turn).map(cue =>
       setTimeout(() => handleCue(cue), cue.time + TIMER_MARGIN_MS - clock.getTime()),
     );
     return () => timeoutIds.forEach(clearTimeout);
-  }, [clock, turn]);
+  }, [clock, isForeground, turn]);
 }
