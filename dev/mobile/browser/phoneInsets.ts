@@ -1,10 +1,22 @@
-// A page cannot set env(safe-area-inset-*). react-native-safe-area-context reads those values from
-// the padding of a hidden element, so these rules override that padding.
+// A page cannot set env(safe-area-inset-*), so these rules adjust the inline styles that use it:
+// the hidden element whose padding react-native-safe-area-context reads, and the sheet's padding.
 const PHONE_INSETS_CSS = `
-  body > [style*='safe-area-inset'] { padding: 47px 0 34px !important; }
+  :root { --top-inset: 47px; --bottom-inset: 34px; }
 
   @media (height < 700px) {
-    body > [style*='safe-area-inset'] { padding: 24px 0 16px !important; }
+    :root { --top-inset: 24px; --bottom-inset: 16px; }
+  }
+
+  body > [style*='safe-area-inset'] {
+    padding: var(--top-inset) 0 var(--bottom-inset) !important;
+  }
+
+  [role='dialog'][style*='safe-area-inset-bottom'] {
+    padding-bottom: var(--bottom-inset) !important;
+  }
+
+  [role='dialog'] [style*='safe-area-inset-bottom'] {
+    border-bottom: var(--bottom-inset) solid transparent !important;
   }
 `;
 
