@@ -22,7 +22,9 @@ export type Sound = {
 
 function sampleTone(tone: Tone, timeSeconds: number): number {
   const elapsedSeconds = timeSeconds - tone.startSeconds;
-  if (elapsedSeconds < 0) return 0;
+  if (elapsedSeconds < 0) {
+    return 0;
+  }
   const attack = Math.min(1, elapsedSeconds / tone.attackSeconds);
   const decay = Math.exp(-elapsedSeconds / tone.decaySeconds);
   const phase = 2 * Math.PI * tone.frequencyHz * elapsedSeconds;

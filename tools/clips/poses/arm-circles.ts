@@ -1,5 +1,10 @@
-import { ARMS_SIDEWAYS, STANDING, type Clip, type Pose } from '../src/authoring';
-import { createCircleKeyframes } from '../src/authoring/standingPoses';
+import {
+  ARMS_SIDEWAYS,
+  type Clip,
+  createCircleKeyframes,
+  type Pose,
+  STANDING,
+} from '../src/authoring';
 
 const PERIOD = 1.6;
 const RADIUS_DEGREES = 17;

@@ -1,4 +1,4 @@
-import { HANDS_BEHIND_HEAD, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HANDS_BEHIND_HEAD, type Pose, repeatOnOtherSide } from '../src/authoring';
 
 const center: Pose = {
   position: { y: 0.133 },

@@ -1,4 +1,4 @@
-import { HIGH_PLANK, plantFoot, plantHand, STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HIGH_PLANK, plantFoot, plantHand, type Pose, STANDING } from '../src/authoring';
 
 const stance = { x: 0.17, z: 0.115, yaw: 12 };
 const stand: Pose = { ...STANDING, position: { y: 0.9 }, legs: plantFoot(stance) };

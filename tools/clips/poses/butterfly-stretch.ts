@@ -1,5 +1,4 @@
-import { type Clip, orientHand, type Pose, SEATED } from '../src/authoring';
-import { joinSoles } from '../src/authoring/lyingPoses';
+import { type Clip, joinSoles, orientHand, type Pose, SEATED } from '../src/authoring';
 
 const kneesUp: Pose = {
   ...SEATED,

@@ -1,4 +1,4 @@
-import { HANDS_ON_HIPS, plantFoot, STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HANDS_ON_HIPS, plantFoot, type Pose, STANDING } from '../src/authoring';
 
 const bottom: Pose = {
   ...STANDING,

@@ -1,5 +1,4 @@
-import type { Clip, FreeLimb, Pose } from '../src/authoring';
-import { BRIDGE_BOTTOM, BRIDGE_TOP } from '../src/authoring/lyingPoses';
+import { BRIDGE_BOTTOM, BRIDGE_TOP, type Clip, type FreeLimb, type Pose } from '../src/authoring';
 
 const straightLeg: FreeLimb = { abduction: -1, bend: 4, rotation: { pitch: 30 } };
 

@@ -1,4 +1,4 @@
-import { QUADRUPED, type Clip, type Pose } from '../src/authoring';
+import { type Clip, type Pose, QUADRUPED } from '../src/authoring';
 
 const cow: Pose = {
   ...QUADRUPED,

@@ -1,4 +1,4 @@
-import { ARMS_SIDEWAYS, STANDING, type Clip, type FreeLimb, type Pose } from '../src/authoring';
+import { ARMS_SIDEWAYS, type Clip, type FreeLimb, type Pose, STANDING } from '../src/authoring';
 
 const forwardArms: FreeLimb = { ...ARMS_SIDEWAYS, horizontalFlexion: 90, rotation: { yaw: -80 } };
 

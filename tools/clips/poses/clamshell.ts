@@ -1,5 +1,4 @@
-import { type Clip, orientFoot, type Pose } from '../src/authoring';
-import { SIDE_LYING_ELBOW_BENT } from '../src/authoring/lyingPoses';
+import { type Clip, orientFoot, type Pose, SIDE_LYING_ELBOW_BENT } from '../src/authoring';
 
 const closed: Pose = {
   ...SIDE_LYING_ELBOW_BENT,

@@ -1,5 +1,11 @@
-import { ARMS_FORWARD, plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
+import {
+  ARMS_FORWARD,
+  type Clip,
+  liftFoot,
+  plantFoot,
+  type Pose,
+  repeatOnOtherSide,
+} from '../src/authoring';
 
 const stance = { x: 0.56, z: 0.115, yaw: 28 };
 

@@ -1,12 +1,12 @@
 import {
+  type Clip,
   HANDS_ON_HIPS,
+  liftFoot,
   plantFoot,
+  type Pose,
   repeatOnOtherSide,
   STANDING,
-  type Clip,
-  type Pose,
 } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
 
 const rearFoot = { x: -0.42, z: -0.52, yaw: 28, swivel: 12 };
 

@@ -1,4 +1,4 @@
-import { PALMS_TOGETHER, plantFoot, type Clip, type Pose } from '../src/authoring';
+import { type Clip, PALMS_TOGETHER, plantFoot, type Pose } from '../src/authoring';
 
 const stance = { x: 0.28, z: 0.115, yaw: 30 };
 

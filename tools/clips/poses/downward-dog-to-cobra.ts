@@ -1,4 +1,4 @@
-import { plantFoot, plantHand, type Clip, type Pose } from '../src/authoring';
+import { type Clip, plantFoot, plantHand, type Pose } from '../src/authoring';
 
 const hands = { x: 0.22, z: 0.6 };
 const feet = { x: 0.1, z: -0.68 };

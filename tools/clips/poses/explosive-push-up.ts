@@ -1,5 +1,4 @@
-import { type Clip, HIGH_PLANK, type Pose } from '../src/authoring';
-import { liftHand } from '../src/authoring/supportPoses';
+import { type Clip, HIGH_PLANK, liftHand, type Pose } from '../src/authoring';
 
 // `shoulderY` replaces `elbow`, so that the trunk keeps its speed as the hands leave the floor.
 const straightBody = { knee: 4, hip: 3 };

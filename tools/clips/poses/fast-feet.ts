@@ -1,5 +1,11 @@
-import { plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import {
+  liftFoot,
+  plantFoot,
+  type Pose,
+  repeatCycle,
+  repeatOnOtherSide,
+  swingArms,
+} from '../src/authoring';
 
 const stance = { x: 0.3, z: 0.115, yaw: 14, swivel: 20 };
 
@@ -18,7 +24,7 @@ const footUp: Pose = {
   leftLeg: liftFoot({ ...stance, y: 0.115, pitch: 22 }),
 };
 
-export default {
+export default repeatCycle(6, {
   duration: 0.4,
   thumbnailTime: 0.3,
   camera: { azimuth: 35, elevation: 10 },
@@ -29,4 +35,4 @@ export default {
     ],
     0.2,
   ),
-} satisfies Clip;
+});

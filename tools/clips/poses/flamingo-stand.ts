@@ -1,5 +1,10 @@
-import { ARMS_SIDEWAYS, type Clip, type Pose } from '../src/authoring';
-import { STANDING_NARROW, WEIGHT_ON_RIGHT_LEG } from '../src/authoring/standingPoses';
+import {
+  ARMS_SIDEWAYS,
+  type Clip,
+  type Pose,
+  STANDING_NARROW,
+  WEIGHT_ON_RIGHT_LEG,
+} from '../src/authoring';
 
 const start: Pose = { ...STANDING_NARROW, arms: ARMS_SIDEWAYS };
 const weightShift: Pose = { ...WEIGHT_ON_RIGHT_LEG, arms: ARMS_SIDEWAYS };

@@ -1,4 +1,4 @@
-import { STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, type Pose, STANDING } from '../src/authoring';
 
 const upright: Pose = { ...STANDING, constraints: { knee: 14, pelvisZ: 0 }, tiltAxis: 'none' };
 const hinge: Pose = {

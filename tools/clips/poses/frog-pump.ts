@@ -1,5 +1,4 @@
-import type { Clip, Pose } from '../src/authoring';
-import { BRIDGE_BOTTOM, BRIDGE_TOP, joinSoles } from '../src/authoring/lyingPoses';
+import { BRIDGE_BOTTOM, BRIDGE_TOP, type Clip, joinSoles, type Pose } from '../src/authoring';
 
 const legs = joinSoles({ z: 0.54, kneeSlope: 0.65 });
 

@@ -1,9 +1,9 @@
 import {
+  type Clip,
   FISTS_IN_GUARD,
+  type Pose,
   repeatOnOtherSide,
   STANDING,
-  type Clip,
-  type Pose,
 } from '../src/authoring';
 
 const guard: Pose = {

@@ -1,5 +1,11 @@
-import { type Clip, plantFoot, plantHand, type Pose } from '../src/authoring';
-import { BRIDGE_BOTTOM, BRIDGE_TOP } from '../src/authoring/lyingPoses';
+import {
+  BRIDGE_BOTTOM,
+  BRIDGE_TOP,
+  type Clip,
+  plantFoot,
+  plantHand,
+  type Pose,
+} from '../src/authoring';
 
 const lying: Pose = {
   ...BRIDGE_BOTTOM,

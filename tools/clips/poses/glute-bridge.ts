@@ -1,5 +1,4 @@
-import type { Clip } from '../src/authoring';
-import { BRIDGE_BOTTOM, BRIDGE_TOP } from '../src/authoring/lyingPoses';
+import { BRIDGE_BOTTOM, BRIDGE_TOP, type Clip } from '../src/authoring';
 
 export default {
   duration: 3.2,

@@ -1,4 +1,4 @@
-import { HANDS_BEHIND_HEAD, STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HANDS_BEHIND_HEAD, type Pose, STANDING } from '../src/authoring';
 
 const top: Pose = {
   ...STANDING,

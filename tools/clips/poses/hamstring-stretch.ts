@@ -1,5 +1,4 @@
-import { HANDS_ON_HIPS, plantHeel, type Clip, type Pose } from '../src/authoring';
-import { STANDING_NARROW } from '../src/authoring/standingPoses';
+import { type Clip, HANDS_ON_HIPS, plantHeel, type Pose, STANDING_NARROW } from '../src/authoring';
 
 const start: Pose = { ...STANDING_NARROW, arms: HANDS_ON_HIPS };
 const step: Pose = {

@@ -1,5 +1,12 @@
-import { plantHeel, repeatOnOtherSide, STANDING, type Clip, type Pose } from '../src/authoring';
-import { ARMS_BENT, liftFoot } from '../src/authoring/jumpPoses';
+import {
+  ARMS_BENT,
+  type Clip,
+  liftFoot,
+  plantHeel,
+  type Pose,
+  repeatOnOtherSide,
+  STANDING,
+} from '../src/authoring';
 
 const feetDown: Pose = {
   ...STANDING,

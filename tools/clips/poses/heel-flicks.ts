@@ -1,5 +1,12 @@
-import { mirrorPose, plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import {
+  liftFoot,
+  mirrorPose,
+  plantFoot,
+  type Pose,
+  repeatCycle,
+  repeatOnOtherSide,
+  swingArms,
+} from '../src/authoring';
 
 const stance = { x: 0.09, z: 0.115 };
 
@@ -29,7 +36,7 @@ const flight: Pose = {
   legs: liftFoot({ x: 0.09, y: 0.12, z: -0.12, pitch: 58 }),
 };
 
-export default {
+export default repeatCycle(3, {
   duration: 1,
   thumbnailTime: 0,
   camera: { azimuth: 68, elevation: 10 },
@@ -46,4 +53,4 @@ export default {
     ],
     0.5,
   ),
-} satisfies Clip;
+});

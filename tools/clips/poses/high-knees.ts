@@ -1,5 +1,12 @@
-import { mirrorPose, plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import {
+  liftFoot,
+  mirrorPose,
+  plantFoot,
+  type Pose,
+  repeatCycle,
+  repeatOnOtherSide,
+  swingArms,
+} from '../src/authoring';
 
 const stance = { x: 0.09, z: 0.115 };
 
@@ -26,7 +33,7 @@ const flight: Pose = {
   legs: liftFoot({ x: 0.09, y: 0.095, z: 0.125, pitch: 32 }),
 };
 
-export default {
+export default repeatCycle(3, {
   duration: 0.8,
   thumbnailTime: 0.4,
   camera: { azimuth: 58, elevation: 10 },
@@ -43,4 +50,4 @@ export default {
     ],
     0.4,
   ),
-} satisfies Clip;
+});

@@ -1,5 +1,10 @@
-import { HANDS_ON_HIPS, type Clip, type Pose } from '../src/authoring';
-import { createCircleKeyframes, STANDING_FEET_APART } from '../src/authoring/standingPoses';
+import {
+  type Clip,
+  createCircleKeyframes,
+  HANDS_ON_HIPS,
+  type Pose,
+  STANDING_FEET_APART,
+} from '../src/authoring';
 
 const PERIOD = 3.2;
 

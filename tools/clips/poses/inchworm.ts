@@ -1,5 +1,12 @@
-import { type Clip, HIGH_PLANK, plantFoot, plantHand, type Pose, STANDING } from '../src/authoring';
-import { liftHand } from '../src/authoring/supportPoses';
+import {
+  type Clip,
+  HIGH_PLANK,
+  liftHand,
+  plantFoot,
+  plantHand,
+  type Pose,
+  STANDING,
+} from '../src/authoring';
 
 const stance = { x: 0.115, z: 0.115 };
 const handX = 0.19;

@@ -1,5 +1,10 @@
-import { type Clip, plantFoot, plantHand, type Pose } from '../src/authoring';
-import { SIDE_LYING_ELBOW_BENT } from '../src/authoring/lyingPoses';
+import {
+  type Clip,
+  plantFoot,
+  plantHand,
+  type Pose,
+  SIDE_LYING_ELBOW_BENT,
+} from '../src/authoring';
 
 // The pelvis rolls back a little, so that the top foot can stand behind the lower leg.
 const lowered: Pose = {

@@ -1,5 +1,4 @@
-import { plantFoot, type Clip, type FreeLimb, type Pose } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
+import { type FreeLimb, liftFoot, plantFoot, type Pose, repeatCycle } from '../src/authoring';
 
 const stance = { x: 0.08, z: 0.115, yaw: 4 };
 const ropeGrip: FreeLimb = { flexion: -8, abduction: 13, curl: 80 };
@@ -28,7 +27,7 @@ const contact: Pose = {
   arms: { ...ropeGrip, twist: 60, bend: 76, rotation: { pitch: -20, yaw: -35 } },
 };
 
-export default {
+export default repeatCycle(4, {
   duration: 0.6,
   thumbnailTime: 0.3,
   camera: { azimuth: 30, elevation: 9 },
@@ -39,4 +38,4 @@ export default {
     { time: 0.3, pose: apex },
     { time: 0.44, pose: contact },
   ],
-} satisfies Clip;
+});

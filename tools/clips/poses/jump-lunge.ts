@@ -1,5 +1,13 @@
-import { mirrorPose, plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { ARMS_BENT, liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import {
+  ARMS_BENT,
+  type Clip,
+  liftFoot,
+  mirrorPose,
+  plantFoot,
+  type Pose,
+  repeatOnOtherSide,
+  swingArms,
+} from '../src/authoring';
 
 const frontFoot = { x: 0.115, z: 0.47 };
 const rearFoot = { x: 0.115, z: -0.44 };

@@ -1,5 +1,4 @@
-import { plantFoot, type Clip, type Pose } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
+import { type Clip, liftFoot, plantFoot, type Pose } from '../src/authoring';
 
 const stance = { x: 0.2, z: 0.115, yaw: 15 };
 

@@ -1,11 +1,11 @@
 import {
   ARMS_AT_SIDES,
   ARMS_OVERHEAD_WIDE,
+  liftFoot,
   plantFoot,
-  type Clip,
   type Pose,
+  repeatCycle,
 } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
 
 const narrowStance = { x: 0.08, z: 0.115, yaw: 5 };
 const wideStance = { x: 0.37, z: 0.115, yaw: 20, swivel: 28 };
@@ -42,7 +42,7 @@ const open: Pose = {
   legs: plantFoot({ ...wideStance, heelLift: 5 }),
 };
 
-export default {
+export default repeatCycle(2, {
   duration: 1.2,
   thumbnailTime: 0.45,
   camera: { azimuth: 20, elevation: 9 },
@@ -60,4 +60,4 @@ export default {
     { time: 0.9, pose: flight },
     { time: 1.02, pose: closedContact },
   ],
-} satisfies Clip;
+});

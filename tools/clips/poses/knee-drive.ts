@@ -1,5 +1,4 @@
-import { ARMS_OVERHEAD, plantFoot, type Clip, type Pose } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
+import { ARMS_OVERHEAD, type Clip, liftFoot, plantFoot, type Pose } from '../src/authoring';
 
 const reach: Pose = {
   position: { x: -0.04, y: 0.81, z: -0.11 },

@@ -1,5 +1,11 @@
-import { HANDS_ON_HIPS, plantHandOnWall, type Clip, type Pose, type Wall } from '../src/authoring';
-import { WEIGHT_ON_RIGHT_LEG } from '../src/authoring/standingPoses';
+import {
+  type Clip,
+  HANDS_ON_HIPS,
+  plantHandOnWall,
+  type Pose,
+  type Wall,
+  WEIGHT_ON_RIGHT_LEG,
+} from '../src/authoring';
 
 const wall: Wall = { side: 'right', distance: 0.7 };
 

@@ -1,5 +1,11 @@
-import { plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import {
+  type Clip,
+  liftFoot,
+  plantFoot,
+  type Pose,
+  repeatOnOtherSide,
+  swingArms,
+} from '../src/authoring';
 
 const feetDown: Pose = {
   position: { y: 0.895, z: 0.01 },

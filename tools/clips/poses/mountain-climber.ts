@@ -1,5 +1,4 @@
-import { type Clip, HIGH_PLANK, type Pose, repeatOnOtherSide } from '../src/authoring';
-import { repeatKeyframes } from '../src/authoring/supportPoses';
+import { HIGH_PLANK, type Pose, repeatCycle, repeatOnOtherSide } from '../src/authoring';
 
 // The pelvis is just high enough for the knee to pass under it.
 const plank: Pose = { ...HIGH_PLANK, constraints: { knee: 4, elbow: 8, pelvisY: 0.48 } };
@@ -18,9 +17,9 @@ const bothLegs = repeatOnOtherSide(
   0.8,
 );
 
-export default {
-  duration: 3.2,
+export default repeatCycle(2, {
+  duration: 1.6,
   thumbnailTime: 0.4,
   camera: { azimuth: 68, elevation: 11 },
-  keyframes: repeatKeyframes(bothLegs, 1.6),
-} satisfies Clip;
+  keyframes: bothLegs,
+});

@@ -1,4 +1,4 @@
-import { repeatOnOtherSide, STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, type Pose, repeatOnOtherSide, STANDING } from '../src/authoring';
 
 const upright: Pose = { ...STANDING, shoulders: { elevation: -0.01 } };
 const tilt: Pose = { ...upright, head: { roll: -40 } };

@@ -1,4 +1,4 @@
-import { ARMS_FORWARD, plantFoot, type Clip, type Pose } from '../src/authoring';
+import { ARMS_FORWARD, type Clip, plantFoot, type Pose } from '../src/authoring';
 
 const top: Pose = {
   position: { x: 0.07, y: 0.9, z: -0.01 },

@@ -1,5 +1,4 @@
-import { type Clip, HIGH_PLANK, plantFoot, type Pose } from '../src/authoring';
-import { repeatKeyframes } from '../src/authoring/supportPoses';
+import { HIGH_PLANK, plantFoot, type Pose, repeatCycle } from '../src/authoring';
 
 const feetTogether: Pose = {
   ...HIGH_PLANK,
@@ -13,19 +12,16 @@ const hop: Pose = {
 };
 const feetWide: Pose = { ...feetTogether, legs: plantFoot({ x: 0.38, z: -0.8, heelLift: 72 }) };
 
-export default {
-  duration: 2.4,
+export default repeatCycle(2, {
+  duration: 1.2,
   thumbnailTime: 0.5,
   camera: { azimuth: 132, elevation: 21 },
-  keyframes: repeatKeyframes(
-    [
-      { time: 0, pose: feetTogether },
-      { time: 0.2, pose: hop },
-      { time: 0.4, pose: feetWide },
-      { time: 0.6, pose: feetWide },
-      { time: 0.8, pose: hop },
-      { time: 1, pose: feetTogether },
-    ],
-    1.2,
-  ),
-} satisfies Clip;
+  keyframes: [
+    { time: 0, pose: feetTogether },
+    { time: 0.2, pose: hop },
+    { time: 0.4, pose: feetWide },
+    { time: 0.6, pose: feetWide },
+    { time: 0.8, pose: hop },
+    { time: 1, pose: feetTogether },
+  ],
+});

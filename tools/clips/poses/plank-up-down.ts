@@ -1,5 +1,4 @@
-import { type Clip, FOREARM_PLANK, type Pose } from '../src/authoring';
-import { liftHand, WIDE_STANCE_PLANK } from '../src/authoring/supportPoses';
+import { type Clip, FOREARM_PLANK, liftHand, type Pose, WIDE_STANCE_PLANK } from '../src/authoring';
 
 const onForearms: Pose = {
   ...FOREARM_PLANK,

@@ -1,4 +1,4 @@
-import { HIGH_PLANK, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HIGH_PLANK, type Pose } from '../src/authoring';
 
 const bottom: Pose = {
   ...HIGH_PLANK,

@@ -1,5 +1,11 @@
-import { orientHand, plantHandOnWall, type Clip, type Pose, type Wall } from '../src/authoring';
-import { WEIGHT_ON_RIGHT_LEG } from '../src/authoring/standingPoses';
+import {
+  type Clip,
+  orientHand,
+  plantHandOnWall,
+  type Pose,
+  type Wall,
+  WEIGHT_ON_RIGHT_LEG,
+} from '../src/authoring';
 
 const wall: Wall = { side: 'front', distance: 0.5 };
 

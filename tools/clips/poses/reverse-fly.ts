@@ -1,4 +1,4 @@
-import { STANDING, type Clip, type FreeLimb, type Pose } from '../src/authoring';
+import { type Clip, type FreeLimb, type Pose, STANDING } from '../src/authoring';
 
 const hangingArms: FreeLimb = {
   flexion: 56,

@@ -1,4 +1,4 @@
-import { plantFoot, repeatOnOtherSide, STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, plantFoot, type Pose, repeatOnOtherSide, STANDING } from '../src/authoring';
 
 const step: Pose = {
   ...STANDING,

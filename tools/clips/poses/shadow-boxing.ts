@@ -1,4 +1,4 @@
-import { plantFoot, type Clip, type FreeLimb, type Pose } from '../src/authoring';
+import { type Clip, type FreeLimb, plantFoot, type Pose } from '../src/authoring';
 
 const rearFoot = { x: 0.19, z: -0.14 };
 // Free limbs keep the wrists straight throughout each punch.

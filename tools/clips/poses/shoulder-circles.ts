@@ -1,5 +1,4 @@
-import { STANDING, type Clip, type Pose } from '../src/authoring';
-import { createCircleKeyframes } from '../src/authoring/standingPoses';
+import { type Clip, createCircleKeyframes, type Pose, STANDING } from '../src/authoring';
 
 const PERIOD = 3.2;
 

@@ -1,5 +1,10 @@
-import { type Clip, orientHand, type Pose, repeatOnOtherSide } from '../src/authoring';
-import { WIDE_STANCE_PLANK } from '../src/authoring/supportPoses';
+import {
+  type Clip,
+  orientHand,
+  type Pose,
+  repeatOnOtherSide,
+  WIDE_STANCE_PLANK,
+} from '../src/authoring';
 
 const tap: Pose = {
   ...WIDE_STANCE_PLANK,

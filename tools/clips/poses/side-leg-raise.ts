@@ -1,5 +1,4 @@
-import { HANDS_ON_HIPS, type Clip, type Pose } from '../src/authoring';
-import { WEIGHT_ON_RIGHT_LEG } from '../src/authoring/standingPoses';
+import { type Clip, HANDS_ON_HIPS, type Pose, WEIGHT_ON_RIGHT_LEG } from '../src/authoring';
 
 const bottom: Pose = { ...WEIGHT_ON_RIGHT_LEG, arms: HANDS_ON_HIPS };
 const top: Pose = {

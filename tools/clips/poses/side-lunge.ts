@@ -1,9 +1,9 @@
 import {
+  type Clip,
   PALMS_TOGETHER,
   plantFoot,
-  repeatOnOtherSide,
-  type Clip,
   type Pose,
+  repeatOnOtherSide,
 } from '../src/authoring';
 
 const top: Pose = {

@@ -1,4 +1,4 @@
-import { SIDE_PLANK, type Clip, type Pose } from '../src/authoring';
+import { type Clip, type Pose, SIDE_PLANK } from '../src/authoring';
 
 const dip: Pose = {
   ...SIDE_PLANK,
@@ -9,7 +9,7 @@ const dip: Pose = {
 
 export default {
   duration: 2.8,
-  thumbnailTime: 0,
+  thumbnailTime: 1.2,
   camera: { azimuth: 68, elevation: 14 },
   keyframes: [
     { time: 0, pose: SIDE_PLANK },

@@ -1,5 +1,4 @@
-import { type Clip, type Pose } from '../src/authoring';
-import { WEIGHT_ON_LEFT_LEG } from '../src/authoring/standingPoses';
+import { type Clip, type Pose, WEIGHT_ON_LEFT_LEG } from '../src/authoring';
 
 const top: Pose = {
   ...WEIGHT_ON_LEFT_LEG,

@@ -1,5 +1,12 @@
-import { mirrorPose, plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import {
+  liftFoot,
+  mirrorPose,
+  plantFoot,
+  type Pose,
+  repeatCycle,
+  repeatOnOtherSide,
+  swingArms,
+} from '../src/authoring';
 
 const frontFoot = { x: 0.1, z: 0.34 };
 const rearFoot = { x: 0.1, z: -0.22 };
@@ -30,7 +37,7 @@ const flight: Pose = {
   legs: liftFoot({ x: 0.1, y: 0.075, z: 0.06, pitch: 30 }),
 };
 
-export default {
+export default repeatCycle(2, {
   duration: 1.2,
   thumbnailTime: 0,
   camera: { azimuth: 62, elevation: 10 },
@@ -47,4 +54,4 @@ export default {
     ],
     0.6,
   ),
-} satisfies Clip;
+});

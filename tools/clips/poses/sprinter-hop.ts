@@ -1,5 +1,4 @@
-import { plantFoot, type Clip, type Pose } from '../src/authoring';
-import { liftFoot, swingArms } from '../src/authoring/jumpPoses';
+import { type Clip, liftFoot, plantFoot, type Pose, swingArms } from '../src/authoring';
 
 const frontFoot = { x: 0.09, z: 0.115 };
 

@@ -1,9 +1,9 @@
 import {
+  type Clip,
   FISTS_IN_GUARD,
   plantFoot,
-  repeatOnOtherSide,
-  type Clip,
   type Pose,
+  repeatOnOtherSide,
 } from '../src/authoring';
 
 const squat: Pose = {

@@ -1,4 +1,4 @@
-import { ARMS_FORWARD, plantFoot, STANDING, type Clip, type Pose } from '../src/authoring';
+import { ARMS_FORWARD, type Clip, plantFoot, type Pose, STANDING } from '../src/authoring';
 
 const top: Pose = {
   ...STANDING,

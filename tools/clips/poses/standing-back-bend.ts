@@ -1,4 +1,4 @@
-import { HANDS_ON_HIPS, STANDING, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HANDS_ON_HIPS, type Pose, STANDING } from '../src/authoring';
 
 const upright: Pose = {
   ...STANDING,

@@ -1,5 +1,10 @@
-import { plantHandOnWall, type Clip, type Pose, type Wall } from '../src/authoring';
-import { WEIGHT_ON_RIGHT_LEG } from '../src/authoring/standingPoses';
+import {
+  type Clip,
+  plantHandOnWall,
+  type Pose,
+  type Wall,
+  WEIGHT_ON_RIGHT_LEG,
+} from '../src/authoring';
 
 const wall: Wall = { side: 'front', distance: 0.54 };
 

@@ -1,5 +1,10 @@
-import { ARMS_AT_SIDES, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { STANDING_FEET_APART } from '../src/authoring/standingPoses';
+import {
+  ARMS_AT_SIDES,
+  type Clip,
+  type Pose,
+  repeatOnOtherSide,
+  STANDING_FEET_APART,
+} from '../src/authoring';
 
 const reach: Pose = {
   ...STANDING_FEET_APART,

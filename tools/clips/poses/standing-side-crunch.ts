@@ -1,5 +1,10 @@
-import { HANDS_BEHIND_HEAD, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { STANDING_NARROW } from '../src/authoring/standingPoses';
+import {
+  type Clip,
+  HANDS_BEHIND_HEAD,
+  type Pose,
+  repeatOnOtherSide,
+  STANDING_NARROW,
+} from '../src/authoring';
 
 const upright: Pose = {
   ...STANDING_NARROW,

@@ -1,5 +1,4 @@
-import { repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { STANDING_FEET_APART } from '../src/authoring/standingPoses';
+import { type Clip, type Pose, repeatOnOtherSide, STANDING_FEET_APART } from '../src/authoring';
 
 const center: Pose = {
   ...STANDING_FEET_APART,

@@ -1,5 +1,4 @@
-import { ARMS_OVERHEAD_WIDE, plantFoot, type Clip, type Pose } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
+import { ARMS_OVERHEAD_WIDE, type Clip, liftFoot, plantFoot, type Pose } from '../src/authoring';
 
 const stance = { x: 0.095, z: 0.115, yaw: 7 };
 

@@ -1,12 +1,12 @@
 import {
   ARMS_AT_SIDES,
   ARMS_OVERHEAD_WIDE,
-  plantFoot,
-  repeatOnOtherSide,
   type Clip,
+  liftFoot,
+  plantFoot,
   type Pose,
+  repeatOnOtherSide,
 } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
 
 const closed: Pose = {
   position: { y: 0.9 },

@@ -1,5 +1,11 @@
-import { mirrorPose, plantFoot, repeatOnOtherSide, type Clip, type Pose } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
+import {
+  type Clip,
+  liftFoot,
+  mirrorPose,
+  plantFoot,
+  type Pose,
+  repeatOnOtherSide,
+} from '../src/authoring';
 
 const plantedFoot = plantFoot({ x: 0.3, z: 0.115, yaw: 8 });
 

@@ -1,4 +1,4 @@
-import { HANDS_ON_HIPS, plantFoot, type Clip, type Pose } from '../src/authoring';
+import { type Clip, HANDS_ON_HIPS, plantFoot, type Pose } from '../src/authoring';
 
 const stance = { x: 0.42, z: 0.115, yaw: 40 };
 // Higher than `HANDS_ON_HIPS`, so that the fingers clear the raised thighs.

@@ -1,4 +1,4 @@
-import { ARMS_OVERHEAD_WIDE, STANDING, type Clip, type Pose } from '../src/authoring';
+import { ARMS_OVERHEAD_WIDE, type Clip, type Pose, STANDING } from '../src/authoring';
 
 const reach: Pose = {
   ...STANDING,

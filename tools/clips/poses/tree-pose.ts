@@ -1,5 +1,11 @@
-import { orientFoot, PALMS_TOGETHER, type Clip, type Pose } from '../src/authoring';
-import { STANDING_NARROW, WEIGHT_ON_RIGHT_LEG } from '../src/authoring/standingPoses';
+import {
+  type Clip,
+  orientFoot,
+  PALMS_TOGETHER,
+  type Pose,
+  STANDING_NARROW,
+  WEIGHT_ON_RIGHT_LEG,
+} from '../src/authoring';
 
 const footPlaced: Pose = {
   ...WEIGHT_ON_RIGHT_LEG,

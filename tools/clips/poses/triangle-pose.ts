@@ -1,4 +1,4 @@
-import { ARMS_SIDEWAYS, plantFoot, type Clip, type Pose } from '../src/authoring';
+import { ARMS_SIDEWAYS, type Clip, plantFoot, type Pose } from '../src/authoring';
 
 const upright: Pose = {
   position: { y: 0.815 },

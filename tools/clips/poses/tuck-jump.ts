@@ -1,5 +1,11 @@
-import { plantFoot, STANDING, type Clip, type Pose } from '../src/authoring';
-import { ARMS_BACKSWING, liftFoot } from '../src/authoring/jumpPoses';
+import {
+  ARMS_BACKSWING,
+  type Clip,
+  liftFoot,
+  plantFoot,
+  type Pose,
+  STANDING,
+} from '../src/authoring';
 
 const stance = { x: 0.125, z: 0.115, yaw: 7 };
 

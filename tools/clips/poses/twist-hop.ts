@@ -1,13 +1,13 @@
 import {
   ARMS_SIDEWAYS,
+  type FreeLimb,
+  liftFoot,
   mirrorPose,
   plantFoot,
-  repeatOnOtherSide,
-  type Clip,
-  type FreeLimb,
   type Pose,
+  repeatCycle,
+  repeatOnOtherSide,
 } from '../src/authoring';
-import { liftFoot } from '../src/authoring/jumpPoses';
 
 // Both feet point 42° to the figure's left. The pelvis turns the knees, so `swivel` is 0.
 const leftFoot = { x: 0.115, z: 0.02, yaw: 42, swivel: 0 };
@@ -39,7 +39,7 @@ const flight: Pose = {
   legs: liftFoot({ x: 0.075, y: 0.095, z: 0.09, pitch: 34 }),
 };
 
-export default {
+export default repeatCycle(2, {
   duration: 1.2,
   thumbnailTime: 0,
   camera: { azimuth: 0, elevation: 14 },
@@ -56,4 +56,4 @@ export default {
     ],
     0.6,
   ),
-} satisfies Clip;
+});

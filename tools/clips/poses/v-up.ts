@@ -1,5 +1,4 @@
-import type { Clip, Pose } from '../src/authoring';
-import { SUPINE_ARMS_OVERHEAD } from '../src/authoring/lyingPoses';
+import { type Clip, type Pose, SUPINE_ARMS_OVERHEAD } from '../src/authoring';
 
 const top: Pose = {
   ...SUPINE_ARMS_OVERHEAD,

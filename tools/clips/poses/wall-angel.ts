@@ -1,4 +1,4 @@
-import { plantFoot, type Clip, type Pose, type Wall } from '../src/authoring';
+import { type Clip, plantFoot, type Pose, type Wall } from '../src/authoring';
 
 const wall: Wall = { side: 'behind', distance: 0.3 };
 

@@ -1,9 +1,9 @@
 import {
+  type Clip,
   plantFoot,
   plantHandOnWall,
-  STANDING,
-  type Clip,
   type Pose,
+  STANDING,
   type Wall,
 } from '../src/authoring';
 

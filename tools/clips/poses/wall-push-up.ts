@@ -1,4 +1,4 @@
-import { plantFoot, plantHandOnWall, type Clip, type Pose, type Wall } from '../src/authoring';
+import { type Clip, plantFoot, plantHandOnWall, type Pose, type Wall } from '../src/authoring';
 
 const wall: Wall = { side: 'front', distance: 0.5 };
 

@@ -1,7 +1,7 @@
 import {
+  type Clip,
   plantFoot,
   plantHandOnWall,
-  type Clip,
   type Pose,
   type TargetedLimb,
   type Wall,

@@ -1,4 +1,4 @@
-import { ARMS_CROSSED_ON_CHEST, plantFoot, type Clip, type Pose } from '../src/authoring';
+import { ARMS_CROSSED_ON_CHEST, type Clip, plantFoot, type Pose } from '../src/authoring';
 
 const lean: Pose = {
   ...ARMS_CROSSED_ON_CHEST,

@@ -1,7 +1,7 @@
 import {
   ARMS_CROSSED_ON_CHEST,
-  plantFoot,
   type Clip,
+  plantFoot,
   type Pose,
   type Wall,
 } from '../src/authoring';

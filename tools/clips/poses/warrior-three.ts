@@ -1,5 +1,4 @@
-import { ARMS_OVERHEAD, type Clip, type Pose } from '../src/authoring';
-import { WEIGHT_ON_LEFT_LEG } from '../src/authoring/standingPoses';
+import { ARMS_OVERHEAD, type Clip, type Pose, WEIGHT_ON_LEFT_LEG } from '../src/authoring';
 
 const upright: Pose = {
   ...WEIGHT_ON_LEFT_LEG,

@@ -1,4 +1,4 @@
-import { orientHand, plantFoot, type Clip, type Pose, type TargetedLimb } from '../src/authoring';
+import { type Clip, orientHand, plantFoot, type Pose, type TargetedLimb } from '../src/authoring';
 
 /** Both palms together on the midline, at (y, z) in chest space, with the fingers along `fingers`. */
 function joinHands(

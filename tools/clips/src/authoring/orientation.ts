@@ -1,9 +1,10 @@
 import { Euler } from 'three';
+
 import { RADIANS_PER_DEGREE } from '../math/scalar';
 import {
+  type Coordinates,
   createOrientation,
   createVector,
-  type Coordinates,
   type Rotation,
 } from '../math/transform';
 

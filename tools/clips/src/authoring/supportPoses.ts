@@ -1,5 +1,5 @@
 // Building blocks of the exercises in which the arms bear weight.
-import type { Keyframe, Pose, TargetedLimb } from '../pose/types';
+import type { Pose, TargetedLimb } from '../pose/types';
 import { HIGH_PLANK } from './basePoses';
 import { plantFoot, plantHand } from './contacts';
 
@@ -13,9 +13,4 @@ export const WIDE_STANCE_PLANK = {
 /** A relaxed hand above the floor, palm down, with the wrist at (x, y, z). */
 export function liftHand(target: { x: number; y: number; z: number }): TargetedLimb {
   return { target, rotation: { pitch: 15 }, swivel: 20, curl: 10 };
-}
-
-/** `keyframes`, followed by the same poses `delay` seconds later. */
-export function repeatKeyframes(keyframes: Keyframe[], delay: number): Keyframe[] {
-  return [...keyframes, ...keyframes.map(({ time, pose }) => ({ time: time + delay, pose }))];
 }

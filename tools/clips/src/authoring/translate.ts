@@ -10,7 +10,9 @@ function addOffset(
 }
 
 function translateLimb(limb: Limb | undefined, offset: Required<Coordinates>): Limb | undefined {
-  if (!limb?.target || (limb.space ?? 'world') !== 'world') return limb;
+  if (!limb?.target || (limb.space ?? 'world') !== 'world') {
+    return limb;
+  }
   return {
     ...limb,
     target: addOffset(limb.target, offset),

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
+
 import type { Category } from '@pipstep/catalog';
+
 import type { HairStyle } from '../pose/types';
 
 export interface Appearance {

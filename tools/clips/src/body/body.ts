@@ -1,4 +1,5 @@
 import { Box3, Vector3 } from 'three';
+
 import { smoothMin, smoothstep } from '../math/scalar';
 import type { DistanceField } from '../mesh/distanceField';
 import type { HairStyle } from '../pose/types';
@@ -9,9 +10,9 @@ import {
   createParts,
   getLocalPoint,
   measurePart,
+  type Part,
   PART_INDEX,
   PARTS_PER_LIMB,
-  type Part,
 } from './parts';
 
 const NECK_BLEND_RADIUS = 0.016;
@@ -82,7 +83,9 @@ export class Body implements DistanceField {
     let mask = 0;
     for (let remaining = candidateMask; remaining !== 0; remaining &= remaining - 1) {
       const index = getLowestBitIndex(remaining);
-      if (measurePart(this.parts[index], center) < maxDistance) mask |= 1 << index;
+      if (measurePart(this.parts[index], center) < maxDistance) {
+        mask |= 1 << index;
+      }
     }
     return mask;
   }
@@ -97,7 +100,9 @@ export class Body implements DistanceField {
     const skin = smoothMin(torso, distances[PART_INDEX.head], HEAD_BLEND_RADIUS);
     let distance = smoothMin(skin, distances[PART_INDEX.hair], HAIR_BLEND_RADIUS);
     for (const union of this.limbUnions) {
-      if ((mask & union.mask) === 0) continue;
+      if ((mask & union.mask) === 0) {
+        continue;
+      }
       const { firstIndex, range } = union;
       const bones = smoothMin(distances[firstIndex], distances[firstIndex + 1], union.jointRadius);
       const limb = smoothMin(bones, distances[firstIndex + 2], union.endRadius);
@@ -114,7 +119,9 @@ export class Body implements DistanceField {
     if (mask !== 1 << nearestIndex) {
       const distances = this.measureParts(point, mask);
       for (let index = nearestIndex + 1; index < distances.length; index++) {
-        if (distances[index] < distances[nearestIndex]) nearestIndex = index;
+        if (distances[index] < distances[nearestIndex]) {
+          nearestIndex = index;
+        }
       }
     }
     const part = this.parts[nearestIndex];

@@ -1,5 +1,6 @@
 // Hem positions, in metres in the local space of the part that wears them.
 import type { Vector3 } from 'three';
+
 import { smoothMax, smoothstep } from '../math/scalar';
 
 export const WAIST_Y = 0.072;

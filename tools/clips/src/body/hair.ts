@@ -1,5 +1,6 @@
 // No style extends behind the short cut, so every style rests on the floor in a supine pose.
 import { Vector3 } from 'three';
+
 import { smoothMax, smoothMin, smoothstep } from '../math/scalar';
 import type { HairStyle } from '../pose/types';
 import { HEAD_SCALE } from './head';

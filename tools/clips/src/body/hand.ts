@@ -1,7 +1,9 @@
 // Hand space: the origin is the wrist, the fingers point along −Y, the palm +Z and the thumb +X.
-import { Vector3, type Vector3Tuple } from 'three';
+import type { Vector3 } from 'three';
+import { type Vector3Tuple } from 'three';
+
 import { lerp, RADIANS_PER_DEGREE, smoothMin, smoothstep } from '../math/scalar';
-import { createCapsule, measureCapsule, type Capsule, type Shape } from './primitives';
+import { type Capsule, createCapsule, measureCapsule, type Shape } from './primitives';
 
 /** A rectangle that widens from the wrist, inflated by `radius`. */
 const PALM = {
@@ -69,7 +71,9 @@ export function createHandShape(curl: number): Shape {
   });
   return point => {
     let fingers = Infinity;
-    for (const segment of segments) fingers = Math.min(fingers, measureCapsule(point, segment));
+    for (const segment of segments) {
+      fingers = Math.min(fingers, measureCapsule(point, segment));
+    }
     const hand = smoothMin(measurePalm(point), fingers, FINGER_BLEND_RADIUS);
     return smoothMin(hand, measureCapsule(point, thumb), THUMB_BLEND_RADIUS);
   };

@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { smoothMin } from '../math/scalar';
 import { Material } from './materials';
 import { createCapsule, createEllipsoid, measureCapsule, measureEllipsoid } from './primitives';
@@ -51,10 +52,14 @@ function isOnParabola({ x, y }: Vector3, curve: typeof BROW): boolean {
 
 export function getHeadMaterial(point: Vector3): Material {
   modelPoint.set(Math.abs(point.x), point.y, point.z).multiplyScalar(1 / HEAD_SCALE);
-  if (modelPoint.z < FACE_MIN_Z) return Material.Skin;
+  if (modelPoint.z < FACE_MIN_Z) {
+    return Material.Skin;
+  }
   const eyeX = (modelPoint.x - EYE.x) / EYE.radiusX;
   const eyeY = (modelPoint.y - EYE.y) / EYE.radiusY;
-  if (eyeX * eyeX + eyeY * eyeY < 1) return Material.Eye;
+  if (eyeX * eyeX + eyeY * eyeY < 1) {
+    return Material.Eye;
+  }
   const isLine = isOnParabola(modelPoint, BROW) || isOnParabola(modelPoint, SMILE);
   return isLine ? Material.FaceLine : Material.Face;
 }

@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+
 import { smoothstep } from '../math/scalar';
 import {
   calculateHemWeight,

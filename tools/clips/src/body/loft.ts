@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+
 import { interpolateMonotone } from '../math/hermite';
 import { clamp, lerp } from '../math/scalar';
 import { createEllipsoid, measureEllipsoid } from './primitives';

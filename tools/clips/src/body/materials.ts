@@ -1,4 +1,5 @@
 import { Color } from 'three';
+
 import type { Appearance } from './appearance';
 
 /** Indices into a palette. `Face` is skin near features that are smaller than a mesh cell. */

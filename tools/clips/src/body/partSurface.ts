@@ -1,4 +1,5 @@
 import type { Plane } from 'three';
+
 import type { Part, PartKind } from './parts';
 import { measureClearance, sampleSurface, type Sampling } from './surfacePoints';
 import { sampleTorsoSurface } from './torso';
@@ -18,7 +19,9 @@ const SAMPLING: Record<Exclude<PartKind, 'torso'>, Sampling> = {
 const rigidSurfaceCache = new Map<string, Float32Array>();
 
 function getLocalSurface({ kind, shape, shapeKey, warps = [] }: Part): Float32Array {
-  if (kind === 'torso') return sampleTorsoSurface(warps);
+  if (kind === 'torso') {
+    return sampleTorsoSurface(warps);
+  }
   const surface = rigidSurfaceCache.get(shapeKey) ?? sampleSurface(shape, SAMPLING[kind]);
   rigidSurfaceCache.set(shapeKey, surface);
   return surface;

@@ -1,4 +1,5 @@
-import { Vector3, type Matrix4 } from 'three';
+import { type Matrix4, Vector3 } from 'three';
+
 import { applyAffineMatrix, createMatrix, type Transform } from '../math/transform';
 import type { HairStyle } from '../pose/types';
 import type { Skeleton } from '../rig/skeleton';
@@ -10,7 +11,7 @@ import { measureForearm, measureShin, measureThigh, measureUpperArm } from './li
 import { Material } from './materials';
 import type { Shape } from './primitives';
 import { createShoe } from './shoe';
-import { createSpineWarps, measureTorso, unbendPoint, type SpineWarp } from './torso';
+import { createSpineWarps, measureTorso, type SpineWarp, unbendPoint } from './torso';
 
 export type PartKind =
   'torso' | 'neck' | 'head' | 'hair' | 'upper arm' | 'forearm' | 'hand' | 'thigh' | 'shin' | 'foot';
@@ -73,7 +74,9 @@ function createPart(options: PartOptions, side?: Side): Part {
 }
 
 function getTorsoMaterial(point: Vector3): Material {
-  if (point.y < WAIST_Y) return Material.Shorts;
+  if (point.y < WAIST_Y) {
+    return Material.Shorts;
+  }
   return measureNeckline(point) > 0 ? Material.Top : Material.Skin;
 }
 
@@ -146,7 +149,9 @@ const localPoint = new Vector3();
 /** Converts a world point to the part's local space. The next call overwrites the result. */
 export function getLocalPoint(part: Part, point: Vector3): Vector3 {
   applyAffineMatrix(part.worldToLocal, point, localPoint);
-  if (part.warps) unbendPoint(localPoint, part.warps);
+  if (part.warps) {
+    unbendPoint(localPoint, part.warps);
+  }
   return localPoint;
 }
 

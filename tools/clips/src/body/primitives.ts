@@ -1,5 +1,6 @@
 // Signed distance primitives. Distances are in metres and negative inside.
 import { Vector3, type Vector3Tuple } from 'three';
+
 import { clamp } from '../math/scalar';
 
 /** Signed distance from a point in the shape's local space. */

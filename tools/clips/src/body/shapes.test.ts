@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { createLoft, measureLoft } from './loft';
 import { createCapsule, createEllipsoid, measureCapsule, measureEllipsoid } from './primitives';
 

@@ -1,5 +1,6 @@
 // Foot space: the origin is the ankle and the toes point along +Z.
 import { Vector3 } from 'three';
+
 import { RADIANS_PER_DEGREE, smoothMax, smoothMin } from '../math/scalar';
 import { BALL_HEIGHT, BALL_OFFSET, SOLE_Y } from '../rig/dimensions';
 import { createLoft, measureLoft } from './loft';

@@ -1,4 +1,5 @@
-import { Box3, Vector3, type Plane } from 'three';
+import { Box3, type Plane, Vector3 } from 'three';
+
 import { extractSmoothMesh } from '../mesh/smoothMesh';
 import type { Shape } from './primitives';
 
@@ -30,7 +31,9 @@ export function measureClearance(points: Float32Array, { normal, constant }: Pla
   for (let offset = 0; offset < points.length; offset += 3) {
     const height =
       normal.x * points[offset] + normal.y * points[offset + 1] + normal.z * points[offset + 2];
-    if (height < clearance) clearance = height;
+    if (height < clearance) {
+      clearance = height;
+    }
   }
   return clearance + constant;
 }

@@ -1,4 +1,5 @@
-import { Matrix4, Vector3, type Quaternion } from 'three';
+import { Matrix4, type Quaternion, Vector3 } from 'three';
+
 import { smoothMin, smoothstep } from '../math/scalar';
 import { applyAffineMatrix, createVector } from '../math/transform';
 import { SPINE_JOINTS } from '../rig/dimensions';

@@ -1,8 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+
 import type { Exercise as CatalogEntry, Pack } from '@pipstep/catalog';
-import { createAppearance, type Appearance } from '../body/appearance';
+
+import { type Appearance, createAppearance } from '../body/appearance';
 import type { Clip } from '../pose/types';
 import { findStructureErrors } from '../validation/structure';
 import { PACK_DIRECTORY, POSE_DIRECTORY } from './paths';
@@ -27,12 +29,18 @@ function readCatalogEntries(): CatalogEntry[] {
 
 async function loadExercise(id: string, entries: CatalogEntry[]): Promise<Exercise> {
   const entry = entries.find(candidate => candidate.id === id);
-  if (!entry) throw new Error(`exercise '${id}' is in no pack under ${PACK_DIRECTORY}`);
+  if (!entry) {
+    throw new Error(`exercise '${id}' is in no pack under ${PACK_DIRECTORY}`);
+  }
   const posePath = join(POSE_DIRECTORY, `${id}.ts`);
-  if (!existsSync(posePath)) throw new Error(`exercise '${id}' has no pose file at ${posePath}`);
+  if (!existsSync(posePath)) {
+    throw new Error(`exercise '${id}' has no pose file at ${posePath}`);
+  }
   const { default: clip } = (await import(pathToFileURL(posePath).href)) as { default: Clip };
   const errors = findStructureErrors(clip);
-  if (errors.length > 0) throw new Error(`${posePath}: ${errors.join('; ')}`);
+  if (errors.length > 0) {
+    throw new Error(`${posePath}: ${errors.join('; ')}`);
+  }
   return { ...entry, clip, appearance: createAppearance(id, entry.category, clip.hairStyle) };
 }
 

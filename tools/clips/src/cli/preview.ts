@@ -1,6 +1,7 @@
 // Usage: preview [--times 0.5,1.2] [--azimuths 0,180] [--full-quality] <id...>
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+
 import { renderSheetTiles } from '../output/contactSheet';
 import { encodeContactSheet } from '../output/encoding';
 import { listDistinctKeyTimes, listKeyTimes } from '../pose/timing';
@@ -33,7 +34,9 @@ const { values, positionals } = parseArgs({
     'full-quality': { type: 'boolean' },
   },
 });
-if (positionals.length === 0) throw new Error('preview needs at least one exercise id');
+if (positionals.length === 0) {
+  throw new Error('preview needs at least one exercise id');
+}
 
 const exercises = await loadExercises(positionals);
 for (const exercise of exercises) {

@@ -2,12 +2,13 @@
 import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+
 import { encodeThumbnail, encodeVideo } from '../output/encoding';
 import { calculateFingerprint } from '../output/fingerprint';
 import { renderFrames, renderThumbnail } from '../render/clipRenderer';
 import { CLIP_QUALITY, THUMBNAIL_QUALITY } from '../render/quality';
 import { createScene } from '../render/scene';
-import { loadExercises, type Exercise } from './exercises';
+import { type Exercise, loadExercises } from './exercises';
 import { FINGERPRINT_DIRECTORY, MEDIA_DIRECTORY } from './paths';
 import { reportValidation } from './report';
 
@@ -66,5 +67,7 @@ const exercises = await loadExercises(positionals);
 const staleExercises = exercises.filter(exercise => values.force || !isUpToDate(exercise));
 console.log(`${staleExercises.length} of ${exercises.length} clips need rendering`);
 for (const exercise of staleExercises) {
-  if (reportValidation(exercise)) await renderExercise(exercise);
+  if (reportValidation(exercise)) {
+    await renderExercise(exercise);
+  }
 }

@@ -10,7 +10,11 @@ export function reportValidation(
   const violations = validateClip(clip, { hairStyle: appearance.hairStyle, keyPosesOnly });
   const isValid = violations.length === 0;
   console.log(`${isValid ? 'PASS' : 'FAIL'} ${id}`);
-  for (const violation of violations) console.log(`  ${formatViolation(violation)}`);
-  if (!isValid) process.exitCode = 1;
+  for (const violation of violations) {
+    console.log(`  ${formatViolation(violation)}`);
+  }
+  if (!isValid) {
+    process.exitCode = 1;
+  }
   return isValid;
 }

@@ -1,5 +1,6 @@
 // Usage: validate [--key-poses] [id...]
 import { parseArgs } from 'node:util';
+
 import { loadExercises } from './exercises';
 import { reportValidation } from './report';
 

@@ -1,4 +1,5 @@
 import { Euler, Matrix4, Quaternion, Vector3 } from 'three';
+
 import { RADIANS_PER_DEGREE } from './scalar';
 
 /** Metres. Omitted components are 0. */

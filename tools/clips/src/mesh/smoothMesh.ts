@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { clamp } from '../math/scalar';
 import type { DistanceField } from './distanceField';
 import { extractMesh, type Mesh } from './surfaceNets';

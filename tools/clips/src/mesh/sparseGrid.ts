@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { ALL_PARTS_MASK, type DistanceField } from './distanceField';
 
 const BLOCK_SHIFT = 2;
@@ -44,7 +45,9 @@ export class SparseGrid {
     const block =
       (x >> BLOCK_SHIFT) +
       this.blockCountX * ((y >> BLOCK_SHIFT) + this.blockCountY * (z >> BLOCK_SHIFT));
-    if (this.blockSlots[block] < 0) this.blockSlots[block] = this.allocateBlock(x, y, z);
+    if (this.blockSlots[block] < 0) {
+      this.blockSlots[block] = this.allocateBlock(x, y, z);
+    }
     const offset =
       (x & BLOCK_MASK) + BLOCK_SIZE * ((y & BLOCK_MASK) + BLOCK_SIZE * (z & BLOCK_MASK));
     return this.blockSlots[block] * NODES_PER_BLOCK + offset;
@@ -73,7 +76,9 @@ export class SparseGrid {
   }
 
   private allocateBlock(x: number, y: number, z: number): number {
-    if (this.partMasks.length * NODES_PER_BLOCK === this.distances.length) this.doubleCapacity();
+    if (this.partMasks.length * NODES_PER_BLOCK === this.distances.length) {
+      this.doubleCapacity();
+    }
     const center = this.point
       .set(x & ~BLOCK_MASK, y & ~BLOCK_MASK, z & ~BLOCK_MASK)
       .addScalar(BLOCK_SIZE / 2)

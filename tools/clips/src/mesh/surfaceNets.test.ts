@@ -1,4 +1,5 @@
 import { Box3, Triangle, Vector3 } from 'three';
+
 import { extractSmoothMesh } from './smoothMesh';
 
 const RADIUS = 0.1;

@@ -1,5 +1,6 @@
 // Naive surface nets. A flood fill along the surface visits only the cells that it crosses.
 import { Vector3 } from 'three';
+
 import type { DistanceField } from './distanceField';
 import { NO_VERTEX, SparseGrid } from './sparseGrid';
 
@@ -37,7 +38,11 @@ const vertexPosition = new Vector3();
 function readSigns(grid: SparseGrid, x: number, y: number, z: number): number {
   grid.readCorners(x, y, z, corners);
   let signs = 0;
-  for (let corner = 0; corner < 8; corner++) if (corners[corner] < 0) signs |= 1 << corner;
+  for (let corner = 0; corner < 8; corner++) {
+    if (corners[corner] < 0) {
+      signs |= 1 << corner;
+    }
+  }
   return signs;
 }
 
@@ -48,7 +53,9 @@ function averageCrossings(signs: number): Vector3 {
   for (let start = 0; start < 7; start++) {
     for (let axisBit = 1; axisBit <= 4; axisBit <<= 1) {
       const end = start | axisBit;
-      if ((((signs >> start) ^ (signs >> end)) & 1) === 0) continue;
+      if ((((signs >> start) ^ (signs >> end)) & 1) === 0) {
+        continue;
+      }
       const fraction = corners[start] / (corners[start] - corners[end]);
       vertexPosition.x += axisBit === 1 ? fraction : start & 1;
       vertexPosition.y += axisBit === 2 ? fraction : (start >> 1) & 1;
@@ -68,7 +75,9 @@ function enqueueCell(
   vertexCount: number,
 ): number {
   const nodeIndex = grid.getNodeIndex(x, y, z);
-  if (grid.vertexIndices[nodeIndex] !== NO_VERTEX) return vertexCount;
+  if (grid.vertexIndices[nodeIndex] !== NO_VERTEX) {
+    return vertexCount;
+  }
   if (vertexCount === MAX_VERTEX_COUNT) {
     throw new RangeError(`mesh exceeds ${MAX_VERTEX_COUNT} vertices at cellSize ${grid.cellSize}`);
   }
@@ -88,8 +97,12 @@ function createVertices(grid: SparseGrid, interiorPoints: Vector3[]): number {
       point.clone().sub(grid.origin).divideScalar(grid.cellSize),
     );
     let y = startY;
-    while (readSigns(grid, x, y, z) === ALL_CORNERS) y++;
-    if (readSigns(grid, x, y, z) !== 0) vertexCount = enqueueCell(grid, x, y, z, vertexCount);
+    while (readSigns(grid, x, y, z) === ALL_CORNERS) {
+      y++;
+    }
+    if (readSigns(grid, x, y, z) !== 0) {
+      vertexCount = enqueueCell(grid, x, y, z, vertexCount);
+    }
   }
   const { origin, cellSize } = grid;
   for (let vertex = 0; vertex < vertexCount; vertex++) {
@@ -104,7 +117,9 @@ function createVertices(grid: SparseGrid, interiorPoints: Vector3[]): number {
     positions[3 * vertex + 2] = origin.z + (z + offset.z) * cellSize;
     for (const face of CELL_FACES) {
       const faceSigns = signs & face.corners;
-      if (faceSigns === 0 || faceSigns === face.corners) continue;
+      if (faceSigns === 0 || faceSigns === face.corners) {
+        continue;
+      }
       vertexCount = enqueueCell(grid, x + face.stepX, y + face.stepY, z + face.stepZ, vertexCount);
     }
   }
@@ -125,7 +140,9 @@ function createTriangles(grid: SparseGrid, vertexCount: number): number {
   for (let vertex = 0; vertex < vertexCount; vertex++) {
     const originSign = cellSigns[vertex] & 1;
     for (let axis = 0; axis < 3; axis++) {
-      if (((cellSigns[vertex] >> (1 << axis)) & 1) === originSign) continue;
+      if (((cellSigns[vertex] >> (1 << axis)) & 1) === originSign) {
+        continue;
+      }
       const firstBit = 1 << ((axis + 2 - originSign) % 3);
       const secondBit = 1 << ((axis + 1 + originSign) % 3);
       const diagonal = getLowerNeighbor(grid, vertex, firstBit | secondBit);

@@ -30,8 +30,9 @@ export function renderSheetTiles(
   const sheetTiles: Uint8ClampedArray[] = [];
   for (let start = 0; start < times.length; start += columnCount) {
     for (const tiles of viewTiles) {
-      for (let column = 0; column < columnCount; column++)
+      for (let column = 0; column < columnCount; column++) {
         sheetTiles.push(tiles.at(start + column) ?? blankTile);
+      }
     }
   }
   return sheetTiles;

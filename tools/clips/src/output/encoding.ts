@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+
 import { FRAMES_PER_SECOND } from '../pose/timing';
 
 type FfmpegOptions = Record<string, string | number>;
@@ -64,8 +65,9 @@ async function encodeImages(
   try {
     const buffers = images.map(image => Buffer.from(image.buffer));
     await Promise.all([once(ffmpeg, 'close'), pipeline(buffers, ffmpeg.stdin)]);
-    if (ffmpeg.exitCode !== 0)
+    if (ffmpeg.exitCode !== 0) {
       throw new Error(`ffmpeg exited with code ${String(ffmpeg.exitCode)} for ${outputPath}`);
+    }
     await rename(temporaryPath, outputPath);
   } finally {
     await rm(temporaryPath, { force: true });

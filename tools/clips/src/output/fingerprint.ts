@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+
 import type { Appearance } from '../body/appearance';
 import type { Clip } from '../pose/types';
 
@@ -6,8 +7,12 @@ import type { Clip } from '../pose/types';
 const DECIMAL_COUNT = 5;
 
 function canonicalizeValue(_key: string, value: unknown): unknown {
-  if (typeof value === 'number') return Number(value.toFixed(DECIMAL_COUNT));
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  if (typeof value === 'number') {
+    return Number(value.toFixed(DECIMAL_COUNT));
+  }
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) {
+    return value;
+  }
   return Object.fromEntries(
     Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)),
   );

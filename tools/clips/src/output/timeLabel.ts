@@ -29,7 +29,9 @@ export function drawTimeLabel(image: Uint8ClampedArray, imageSize: number, time:
   for (const [index, character] of Array.from(time.toFixed(2)).entries()) {
     for (const [row, bits] of GLYPHS[character].split(' ').entries()) {
       for (const [column, bit] of Array.from(bits).entries()) {
-        if (bit === '1') drawDot(index * GLYPH_ADVANCE + column, row);
+        if (bit === '1') {
+          drawDot(index * GLYPH_ADVANCE + column, row);
+        }
       }
     }
   }

@@ -1,4 +1,5 @@
 import { Plane, Vector3 } from 'three';
+
 import type { Wall } from './types';
 
 const WALL_NORMALS: Record<Wall['side'], Vector3> = {

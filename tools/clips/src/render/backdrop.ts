@@ -1,7 +1,8 @@
 import { Ray, Vector3 } from 'three';
+
 import { lerp, smoothstep } from '../math/scalar';
 import { Y_AXIS } from '../math/transform';
-import { setCameraRay, type Camera } from './camera';
+import { type Camera, setCameraRay } from './camera';
 import type { Quality } from './quality';
 import { convertToGridSpace, createReceiverGrid, type ReceiverGrid } from './shadowReceiver';
 import type { Stage } from './stage';
@@ -48,7 +49,9 @@ export class Backdrop {
     this.gridIndices = new Uint8Array(pixelCount);
     this.gridCoordinates = new Float32Array(2 * pixelCount);
     this.tracePixels();
-    for (const pixel of this.findEdgePixels()) this.supersamplePixel(pixel);
+    for (const pixel of this.findEdgePixels()) {
+      this.supersamplePixel(pixel);
+    }
   }
 
   /** Returns an RGB image. `darkenings` holds the shadow on each of `grids`. */
@@ -56,7 +59,9 @@ export class Backdrop {
     const { shadowOpacities, gridIndices, gridCoordinates } = this;
     const image = this.colors.slice();
     for (let pixel = 0; pixel < shadowOpacities.length; pixel++) {
-      if (shadowOpacities[pixel] === 0) continue;
+      if (shadowOpacities[pixel] === 0) {
+        continue;
+      }
       const cells = darkenings[gridIndices[pixel]];
       const { columnCount } = this.grids[gridIndices[pixel]];
       const x = gridCoordinates[2 * pixel];
@@ -86,9 +91,12 @@ export class Backdrop {
       const x = ((pixel % imageSize) + 0.5) / imageSize;
       const y = (Math.floor(pixel / imageSize) + 0.5) / imageSize;
       const surface = traceStage(stage, setCameraRay(camera, x, y, ray), hit);
-      for (let channel = 0; channel < 3; channel++)
+      for (let channel = 0; channel < 3; channel++) {
         this.colors[3 * pixel + channel] = getChannel(surface.color, channel);
-      if (surface.receiver === 'none') continue;
+      }
+      if (surface.receiver === 'none') {
+        continue;
+      }
 
       const isWall = surface.receiver === 'wall';
       const borderFade =
@@ -109,8 +117,12 @@ export class Backdrop {
     for (let pixel = 0; pixel < imageSize * (imageSize - 1); pixel++) {
       const right = pixel + 1;
       const below = pixel + imageSize;
-      if (colors[3 * pixel] !== colors[3 * right]) edgePixels.add(pixel).add(right);
-      if (colors[3 * pixel] !== colors[3 * below]) edgePixels.add(pixel).add(below);
+      if (colors[3 * pixel] !== colors[3 * right]) {
+        edgePixels.add(pixel).add(right);
+      }
+      if (colors[3 * pixel] !== colors[3 * below]) {
+        edgePixels.add(pixel).add(below);
+      }
     }
     return edgePixels;
   }
@@ -130,8 +142,9 @@ export class Backdrop {
         setCameraRay(camera, x / imageSize, y / imageSize, ray),
         hit,
       );
-      for (let channel = 0; channel < 3; channel++)
+      for (let channel = 0; channel < 3; channel++) {
         mean[channel] += getChannel(color, channel) / sampleCount;
+      }
     }
     this.colors.set(mean, 3 * pixel);
   }

@@ -1,4 +1,5 @@
-import { Box2, Box3, Vector2, Vector3, type Ray } from 'three';
+import { Box2, Box3, type Ray, Vector2, Vector3 } from 'three';
+
 import { createDirection, Y_AXIS } from '../math/transform';
 import type { CameraAngles } from '../pose/types';
 

@@ -13,7 +13,9 @@ export function renderFrames(clip: Clip, scene: Scene, quality: Quality): Uint8C
   return listFrameTimes(clip).map(time => {
     const skeleton = scene.animation(time);
     const match = renderedFrames.find(frame => areSkeletonsEqual(frame.skeleton, skeleton));
-    if (match) return match.image;
+    if (match) {
+      return match.image;
+    }
     const image = renderFrame(skeleton);
     renderedFrames.push({ skeleton, image });
     return image;

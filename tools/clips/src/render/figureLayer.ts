@@ -1,8 +1,9 @@
 import { Box2, Color, Vector2, Vector3 } from 'three';
+
 import type { Body } from '../body/body';
 import { Material } from '../body/materials';
 import type { SmoothMesh } from '../mesh/smoothMesh';
-import { projectPositions, type Camera } from './camera';
+import { type Camera, projectPositions } from './camera';
 import { createRasterTarget, NO_TRIANGLE, rasterizeTriangles, type RasterTarget } from './raster';
 import type { VertexShading } from './shading';
 
@@ -46,8 +47,9 @@ export class FigureLayer {
     const projected = projectPositions(camera, mesh.positions, imageSize);
     const crop = new Box2();
     const point = new Vector2();
-    for (let offset = 0; offset < projected.length; offset += 3)
+    for (let offset = 0; offset < projected.length; offset += 3) {
       crop.expandByPoint(point.fromArray(projected, offset));
+    }
     const { x: left, y: top } = crop.min.floor().clampScalar(0, imageSize);
     const { x: right, y: bottom } = crop.max.ceil().clampScalar(0, imageSize);
     for (let offset = 0; offset < projected.length; offset += 3) {
@@ -87,7 +89,9 @@ export class FigureLayer {
             }
           }
         }
-        if (backgroundCount === SAMPLES_PER_PIXEL) continue;
+        if (backgroundCount === SAMPLES_PER_PIXEL) {
+          continue;
+        }
         const offset = 3 * (this.firstPixel + (top * this.imageSize + left) / SUPERSAMPLING);
         image[offset] = (colorSum.x + backgroundCount * image[offset]) / SAMPLES_PER_PIXEL;
         image[offset + 1] = (colorSum.y + backgroundCount * image[offset + 1]) / SAMPLES_PER_PIXEL;
@@ -103,12 +107,19 @@ export class FigureLayer {
     const isVisible = new Uint8Array(partMasks.length);
     for (let sample = 0; sample < width * height; sample++) {
       const offset = triangleOffsets[sample];
-      if (offset === NO_TRIANGLE) continue;
-      for (let corner = 0; corner < 3; corner++) isVisible[triangles[offset + corner]] = 1;
+      if (offset === NO_TRIANGLE) {
+        continue;
+      }
+      for (let corner = 0; corner < 3; corner++) {
+        isVisible[triangles[offset + corner]] = 1;
+      }
     }
     const vertices: number[] = [];
-    for (let vertex = 0; vertex < isVisible.length; vertex++)
-      if (isVisible[vertex]) vertices.push(vertex);
+    for (let vertex = 0; vertex < isVisible.length; vertex++) {
+      if (isVisible[vertex]) {
+        vertices.push(vertex);
+      }
+    }
     return new Int32Array(vertices);
   }
 
@@ -134,8 +145,13 @@ export class FigureLayer {
   private getSampleMaterial(first: number, second: number, third: number): Material {
     const { materials, weights, point } = this;
     const material = materials[first];
-    if (material === materials[second] && material === materials[third] && material < Material.Face)
+    if (
+      material === materials[second] &&
+      material === materials[third] &&
+      material < Material.Face
+    ) {
       return material;
+    }
     const { positions, partMasks } = this.mesh;
     for (let axis = 0; axis < 3; axis++) {
       point.setComponent(

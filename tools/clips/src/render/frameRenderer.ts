@@ -40,7 +40,9 @@ export function createFrameRenderer(
     for (const light of lights.samples) {
       shadowMap.renderDepths(light.direction);
       lighting.addLight(light, shadowMap);
-      for (const receiver of receivers) receiver.addLight(light, shadowMap);
+      for (const receiver of receivers) {
+        receiver.addLight(light, shadowMap);
+      }
     }
 
     const image = backdrop.drawImage(

@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { createDirection, Y_AXIS } from '../math/transform';
 import type { CameraAngles } from '../pose/types';
 import type { Quality } from './quality';

@@ -38,7 +38,9 @@ export function rasterizeTriangles(
     const thirdX = projected[third] - originX;
     const thirdY = projected[third + 1] - originY;
     const area = secondX * thirdY - secondY * thirdX;
-    if (area >= 0) continue;
+    if (area >= 0) {
+      continue;
+    }
 
     const minColumn = Math.max(0, Math.ceil(originX + Math.min(0, secondX, thirdX)) | 0);
     const maxColumn = Math.min(width - 1, (originX + Math.max(0, secondX, thirdX)) | 0);
@@ -52,7 +54,9 @@ export function rasterizeTriangles(
         const secondWeight = (x * thirdY - y * thirdX) * inverseArea;
         const thirdWeight = (secondX * y - secondY * x) * inverseArea;
         const firstWeight = 1 - secondWeight - thirdWeight;
-        if (firstWeight < 0 || secondWeight < 0 || thirdWeight < 0) continue;
+        if (firstWeight < 0 || secondWeight < 0 || thirdWeight < 0) {
+          continue;
+        }
         const depth =
           firstWeight * projected[first + 2] +
           secondWeight * projected[second + 2] +

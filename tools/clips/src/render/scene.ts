@@ -1,10 +1,11 @@
 import { Vector3 } from 'three';
+
 import type { Appearance } from '../body/appearance';
 import { Body } from '../body/body';
 import { extractMesh } from '../mesh/surfaceNets';
 import { listDistinctKeyTimes } from '../pose/timing';
 import type { Clip } from '../pose/types';
-import { createAnimation, type Animation } from '../rig/animation';
+import { type Animation, createAnimation } from '../rig/animation';
 import type { Skeleton } from '../rig/skeleton';
 import { createStage, type Stage } from './stage';
 

@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { clamp, lerp, smoothstep } from '../math/scalar';
 import type { DistanceField } from '../mesh/distanceField';
 import type { SmoothMesh } from '../mesh/smoothMesh';
@@ -37,7 +38,9 @@ export class VertexLighting {
     const normal = new Vector3();
     for (const vertex of this.visibleVertices) {
       const cosine = normal.fromArray(normals, 3 * vertex).dot(direction);
-      if (cosine <= 0) continue;
+      if (cosine <= 0) {
+        continue;
+      }
       point.fromArray(positions, 3 * vertex).addScaledVector(normal, SHADOW_NORMAL_OFFSET);
       irradiance[vertex] += weight * cosine * (1 - shadowMap.measureOcclusion(point));
     }

@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { lerp } from '../math/scalar';
 import { Y_AXIS } from '../math/transform';
 import type { Mesh } from '../mesh/surfaceNets';
@@ -44,10 +45,18 @@ export class ShadowMap {
       projected[offset] = column;
       projected[offset + 1] = row;
       projected[offset + 2] = point.dot(depthAxis);
-      if (column < minColumn) minColumn = column;
-      if (column > maxColumn) maxColumn = column;
-      if (row < minRow) minRow = row;
-      if (row > maxRow) maxRow = row;
+      if (column < minColumn) {
+        minColumn = column;
+      }
+      if (column > maxColumn) {
+        maxColumn = column;
+      }
+      if (row < minRow) {
+        minRow = row;
+      }
+      if (row > maxRow) {
+        maxRow = row;
+      }
     }
     this.firstColumn = Math.floor(minColumn) - BORDER_TEXELS;
     this.firstRow = Math.floor(minRow) - BORDER_TEXELS;
@@ -66,7 +75,9 @@ export class ShadowMap {
     const { width, height, depths } = this.target;
     const x = point.dot(this.columnAxis) - this.firstColumn;
     const y = point.dot(this.rowAxis) - this.firstRow;
-    if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return 0;
+    if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) {
+      return 0;
+    }
     const depth = point.dot(this.depthAxis) - DEPTH_BIAS;
     const column = x | 0;
     const row = y | 0;

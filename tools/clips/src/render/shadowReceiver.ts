@@ -1,4 +1,5 @@
-import { Vector3, type Box3 } from 'three';
+import { type Box3, Vector3 } from 'three';
+
 import { clamp } from '../math/scalar';
 import { X_AXIS, Y_AXIS, Z_AXIS } from '../math/transform';
 import type { LightSample } from './lights';
@@ -75,7 +76,9 @@ export class ShadowReceiver {
   addLight({ source, direction, weight }: LightSample, shadowMap: ShadowMap): void {
     const { origin, normal, columnAxis, rowAxis, columnCount, rowCount, cellSize } = this.grid;
     const cosine = direction.dot(normal);
-    if (cosine <= 0) return;
+    if (cosine <= 0) {
+      return;
+    }
     const strength = SHADOW_STRENGTH[source] * weight * (source === 'sky' ? cosine : 1);
     const point = new Vector3();
     for (let row = 0; row < rowCount; row++) {
@@ -109,7 +112,9 @@ export class ShadowReceiver {
         y: row,
         z: height,
       } = convertToGridSpace(this.grid, point.fromArray(positions, offset));
-      if (height > MAX_CONTACT_DISTANCE) continue;
+      if (height > MAX_CONTACT_DISTANCE) {
+        continue;
+      }
       const cell = Math.round(row) * this.grid.columnCount + Math.round(column);
       shadow[cell] = Math.max(shadow[cell], Math.exp(-Math.max(0, height) / CONTACT_FALLOFF));
     }

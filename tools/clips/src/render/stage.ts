@@ -1,4 +1,5 @@
 import { Box3, Vector3 } from 'three';
+
 import type { Wall } from '../pose/types';
 import { createWallPlane } from '../pose/wall';
 
@@ -23,8 +24,11 @@ function createMat(footprint: Box3): Box3 {
   const requiredSize = footprint.getSize(new Vector3()).addScalar(2 * MAT_MARGIN);
   const size = new Vector3(SQUARE_MAT_SIZE, 0, SQUARE_MAT_SIZE);
   if (Math.max(requiredSize.x, requiredSize.z) > SQUARE_MAT_SIZE + 2 * MAT_MARGIN) {
-    if (requiredSize.z >= requiredSize.x) size.set(LONG_MAT.width, 0, LONG_MAT.length);
-    else size.set(LONG_MAT.length, 0, LONG_MAT.width);
+    if (requiredSize.z >= requiredSize.x) {
+      size.set(LONG_MAT.width, 0, LONG_MAT.length);
+    } else {
+      size.set(LONG_MAT.length, 0, LONG_MAT.width);
+    }
   }
   const center = footprint.getCenter(new Vector3()).setY(-MAT_THICKNESS / 2);
   return new Box3().setFromCenterAndSize(center, size.max(requiredSize).setY(MAT_THICKNESS));
@@ -39,7 +43,9 @@ export function createStage(figurePoints: Vector3[], wall?: Wall): Stage {
     footprint.min.z = figureBounds.min.z;
     footprint.max.z = figureBounds.max.z;
   }
-  if (!wall) return { mat: createMat(footprint) };
+  if (!wall) {
+    return { mat: createMat(footprint) };
+  }
 
   const plane = createWallPlane(wall);
   const { normal } = plane;

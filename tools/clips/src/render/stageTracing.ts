@@ -1,4 +1,5 @@
 import type { Box3, Ray, Vector3 } from 'three';
+
 import { MAT_THICKNESS, type Stage } from './stage';
 
 const MAT_CORNER_RADIUS = 0.06;
@@ -30,12 +31,16 @@ export function traceStage({ mat, wall }: Stage, ray: Ray, hit: Vector3): Surfac
   if (wall && ray.intersectBox(wall.box, hit)) {
     const { box, normal } = wall;
     const faceOffset = Math.max(box.min.dot(normal), box.max.dot(normal));
-    if (hit.dot(normal) < faceOffset - FACE_TOLERANCE) return WALL_EDGE;
+    if (hit.dot(normal) < faceOffset - FACE_TOLERANCE) {
+      return WALL_EDGE;
+    }
     return hit.y < SKIRTING_HEIGHT ? WALL_SKIRTING : WALL_FACE;
   }
   // A ray above the horizon counts as meeting the floor very far away.
   const descent = Math.max(-ray.direction.y, Number.EPSILON);
-  if (measureMatDistance(mat, ray.at(ray.origin.y / descent, hit)) < 0) return MAT_TOP;
+  if (measureMatDistance(mat, ray.at(ray.origin.y / descent, hit)) < 0) {
+    return MAT_TOP;
+  }
   ray.at((ray.origin.y + MAT_THICKNESS) / descent, hit);
   return measureMatDistance(mat, hit) < 0 ? MAT_SIDE : FLOOR;
 }

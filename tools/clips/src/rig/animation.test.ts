@@ -2,12 +2,12 @@ import {
   HIGH_PLANK,
   mirrorPose,
   plantFoot,
+  type Pose,
   QUADRUPED,
   SIDE_PLANK,
   STANDING,
   SUPINE,
   translatePose,
-  type Pose,
 } from '../authoring';
 import { transformPoint } from '../math/transform';
 import { buildClip } from '../testing/buildClip';

@@ -1,13 +1,13 @@
 import { lerp, smoothstep } from '../math/scalar';
 import type { Clip } from '../pose/types';
 import { createReachResiduals, createResiduals, type Residual } from './constraints';
-import { LIMBS, mapLimbs, type LimbName } from './dimensions';
+import { type LimbName, LIMBS, mapLimbs } from './dimensions';
 import { interpolateConstraints, interpolateLimb, interpolateTrunk } from './interpolation';
 import { calculateTipDistance } from './inverseKinematics';
-import { blendLimbGoals, resolveLimbGoal, type LimbGoal } from './limbGoal';
+import { blendLimbGoals, type LimbGoal, resolveLimbGoal } from './limbGoal';
 import { createPoseState, type LimbState, type PoseState } from './poseState';
 import { solveRoot } from './rootSolver';
-import { solveLimb, type Skeleton } from './skeleton';
+import { type Skeleton, solveLimb } from './skeleton';
 import { solveTrunk, type Trunk } from './trunk';
 
 /** Solves the skeleton at `time` seconds. The function is periodic in the clip's duration. */
@@ -63,7 +63,9 @@ function offsetResiduals(segment: Segment, residuals: Residual[], weight: number
 
 /** Keeps a hand or foot flat while it is near the world target that it leaves or approaches. */
 function calculateOrientationWeight(start: LimbState, end: LimbState, weight: number): number {
-  if (start.space === 'world') return weight ** 2;
+  if (start.space === 'world') {
+    return weight ** 2;
+  }
   return end.space === 'world' ? 1 - (1 - weight) ** 2 : weight;
 }
 
@@ -77,7 +79,9 @@ function resolveSegmentGoal(
   const [, start, end] = keys.map(key => key.limbs[name]);
   const resolveGoal = (state: LimbState): LimbGoal => resolveLimbGoal(state, trunk, LIMBS[name]);
   if (!limb) {
-    if (weight === 0) return resolveGoal(start);
+    if (weight === 0) {
+      return resolveGoal(start);
+    }
     // Between the keys the limb is not at its target, so the target may be out of reach.
     const [startGoal, endGoal] = [start, end].map(resolveGoal).map(goal => ({
       ...goal,

@@ -1,10 +1,11 @@
 import { Plane } from 'three';
+
 import { measureClearance } from '../body/surfacePoints';
 import { createSpineWarps, sampleTorsoSurface } from '../body/torso';
 import { RADIANS_PER_DEGREE } from '../math/scalar';
 import { Y_AXIS } from '../math/transform';
 import type { Constraints } from '../pose/types';
-import { LIMB_NAMES, LIMBS, type LimbDimensions, type LimbName } from './dimensions';
+import { LIMB_NAMES, type LimbDimensions, type LimbName, LIMBS } from './dimensions';
 import { calculateTipDistance } from './inverseKinematics';
 import { resolveEndTransform } from './limbGoal';
 import type { LimbState, TargetedLimbState } from './poseState';
@@ -73,14 +74,26 @@ export function createResiduals(constraints: Constraints, limbs: LimbStates): Re
   if (hip !== undefined && legs.length > 0) {
     residuals.push(trunk => Math.min(...legs.map(leg => measureHipError(trunk, leg, hip))));
   }
-  if (pelvisY !== undefined) residuals.push(trunk => trunk.pelvis.position.y - pelvisY);
-  if (pelvisZ !== undefined) residuals.push(trunk => trunk.pelvis.position.z - pelvisZ);
-  if (shoulderY !== undefined) residuals.push(trunk => getShoulderCenter(trunk).y - shoulderY);
-  if (shoulderZ !== undefined) residuals.push(trunk => getShoulderCenter(trunk).z - shoulderZ);
-  if (torsoClearance !== undefined) residuals.push(createTorsoResidual(torsoClearance));
+  if (pelvisY !== undefined) {
+    residuals.push(trunk => trunk.pelvis.position.y - pelvisY);
+  }
+  if (pelvisZ !== undefined) {
+    residuals.push(trunk => trunk.pelvis.position.z - pelvisZ);
+  }
+  if (shoulderY !== undefined) {
+    residuals.push(trunk => getShoulderCenter(trunk).y - shoulderY);
+  }
+  if (shoulderZ !== undefined) {
+    residuals.push(trunk => getShoulderCenter(trunk).z - shoulderZ);
+  }
+  if (torsoClearance !== undefined) {
+    residuals.push(createTorsoResidual(torsoClearance));
+  }
   for (const { state, dimensions } of worldLimbs) {
     const { jointTarget } = state;
-    if (!jointTarget) continue;
+    if (!jointTarget) {
+      continue;
+    }
     residuals.push(
       trunk =>
         getLimbRoot(trunk, dimensions).position.distanceTo(jointTarget) - dimensions.upperLength,

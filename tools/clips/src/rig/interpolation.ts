@@ -1,5 +1,6 @@
 // Each function takes four consecutive keys and interpolates between the middle two.
 import { Quaternion, Vector3 } from 'three';
+
 import { interpolateMonotone } from '../math/hermite';
 import type { Rotation } from '../math/transform';
 import type { Constraints } from '../pose/types';
@@ -58,7 +59,9 @@ function interpolateOrientation(window: KeyWindow, limbs: LimbState[]): Quaterni
   // q and −q are the same rotation; neighbours in one hemisphere give the shortest arc.
   const keys = limbs.map(({ orientation }) => orientation.clone());
   keys.forEach((key, index) => {
-    if (index > 0 && key.dot(keys[index - 1]) < 0) key.set(-key.x, -key.y, -key.z, -key.w);
+    if (index > 0 && key.dot(keys[index - 1]) < 0) {
+      key.set(-key.x, -key.y, -key.z, -key.w);
+    }
   });
   const components = (['x', 'y', 'z', 'w'] as const).map(field =>
     interpolateField(window, keys, field),
@@ -103,7 +106,9 @@ export function interpolateLimb(window: KeyWindow, limbs: LimbState[]): LimbStat
       curl: interpolateField(window, keys, 'curl'),
     };
   }
-  if (start.space === 'joint' || end.space !== start.space) return undefined;
+  if (start.space === 'joint' || end.space !== start.space) {
+    return undefined;
+  }
   const keys = [
     previous.space === start.space ? previous : start,
     start,
@@ -135,7 +140,9 @@ export function interpolateConstraints(window: KeyWindow, keys: Constraints[]): 
   const constraints: Constraints = {};
   for (const name of Object.keys(keys[1]) as (keyof Constraints)[]) {
     const [previous, start, end, next] = keys.map(key => key[name]);
-    if (start === undefined || end === undefined) continue;
+    if (start === undefined || end === undefined) {
+      continue;
+    }
     const values = [previous ?? start, start, end, next ?? end];
     constraints[name] = interpolateMonotone(window.keyTimes, values, window.time);
   }

@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import { transformPoint } from '../math/transform';
 import { LIMBS } from './dimensions';
 import { calculateTipDistance, solveTwoBones } from './inverseKinematics';

@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+
 import { clamp, RADIANS_PER_DEGREE } from '../math/scalar';
 import { createOrientation, type Transform } from '../math/transform';
 import type { LimbDimensions } from './dimensions';

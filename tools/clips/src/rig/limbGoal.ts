@@ -1,13 +1,14 @@
 import { Quaternion, type Vector3 } from 'three';
+
 import { lerp, RADIANS_PER_DEGREE } from '../math/scalar';
 import {
   createChildTransform,
   createQuaternion,
   createVector,
+  type Transform,
   transformDirection,
   transformPoint,
   X_AXIS,
-  type Transform,
 } from '../math/transform';
 import { BALL_OFFSET, HEEL_PIVOT_OFFSET, type LimbDimensions } from './dimensions';
 import type { TwoBoneGoal } from './inverseKinematics';
@@ -27,7 +28,9 @@ export function resolveEndTransform(
   { kind }: LimbDimensions,
 ): Transform {
   const target = createChildTransform(trunk[limb.space], limb.target, limb.orientation);
-  if (kind === 'arm') return target;
+  if (kind === 'arm') {
+    return target;
+  }
   const ballToHeel = createVector(HEEL_PIVOT_OFFSET).sub(createVector(BALL_OFFSET));
   const heel = createChildTransform(target, ballToHeel, createQuaternion({ pitch: -limb.toeLift }));
   return { ...heel, position: transformPoint(heel, createVector(HEEL_PIVOT_OFFSET).negate()) };
@@ -66,8 +69,12 @@ function resolvePole(
   axis: Vector3,
 ): Vector3 {
   const root = getLimbRoot(trunk, dimensions);
-  if (limb.jointTarget) return limb.jointTarget.clone().sub(root.position);
-  if (limb.pole) return transformDirection(trunk[limb.space], limb.pole);
+  if (limb.jointTarget) {
+    return limb.jointTarget.clone().sub(root.position);
+  }
+  if (limb.pole) {
+    return transformDirection(trunk[limb.space], limb.pole);
+  }
   return axis
     .clone()
     .cross(transformDirection(root, X_AXIS))
@@ -80,7 +87,9 @@ export function resolveLimbGoal(
   trunk: Trunk,
   dimensions: LimbDimensions,
 ): LimbGoal {
-  if (limb.space === 'joint') return resolveFreeGoal(limb, trunk, dimensions);
+  if (limb.space === 'joint') {
+    return resolveFreeGoal(limb, trunk, dimensions);
+  }
   const end = resolveEndTransform(limb, trunk, dimensions);
   const offset = end.position.sub(getLimbRoot(trunk, dimensions).position);
   const axis = offset.clone().normalize();

@@ -1,5 +1,6 @@
 import type { Quaternion, Vector3 } from 'three';
-import { createQuaternion, createVector, type Coordinates, type Rotation } from '../math/transform';
+
+import { type Coordinates, createQuaternion, createVector, type Rotation } from '../math/transform';
 import type {
   Constraints,
   FreeLimb,
@@ -8,7 +9,7 @@ import type {
   TargetSpace,
   TiltAxis,
 } from '../pose/types';
-import { LIMBS, mapLimbs, type LimbDimensions, type LimbName } from './dimensions';
+import { type LimbDimensions, type LimbName, LIMBS, mapLimbs } from './dimensions';
 
 const RELAXED_FINGER_CURL = 22;
 /** Turns hand space (fingers −Y, palm +Z) to fingers +Z, palm down. */

@@ -1,19 +1,20 @@
 import type { Vector3 } from 'three';
+
 import { clamp, RADIANS_PER_DEGREE, smoothstep } from '../math/scalar';
 import {
+  type Transform,
   transformDirection,
   transformPoint,
   Y_AXIS,
   Z_AXIS,
-  type Transform,
 } from '../math/transform';
 import {
   BALL_HEIGHT,
   BALL_OFFSET,
   LIMB_NAMES,
-  TOE_LENGTH,
   type LimbDimensions,
   type LimbName,
+  TOE_LENGTH,
 } from './dimensions';
 import { solveTwoBones, type TwoBoneSolution } from './inverseKinematics';
 import type { LimbGoal } from './limbGoal';

@@ -1,18 +1,19 @@
 import { Quaternion, Vector3 } from 'three';
+
 import {
   createChildTransform,
   createQuaternion,
-  transformPoint,
   type Transform,
+  transformPoint,
 } from '../math/transform';
 import type { TargetSpace } from '../pose/types';
 import {
   HEAD_OFFSET,
   HIP_OFFSET_X,
+  type LimbDimensions,
   NECK_OFFSET,
   SHOULDER_OFFSET,
   SPINE_JOINTS,
-  type LimbDimensions,
 } from './dimensions';
 import type { TrunkState } from './poseState';
 

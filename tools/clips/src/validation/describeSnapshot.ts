@@ -1,7 +1,8 @@
 import type { Vector3 } from 'three';
+
 import { MILLIMETRES_PER_METRE } from '../math/scalar';
 import { transformPoint } from '../math/transform';
-import { BALL_OFFSET, LIMB_NAMES, LIMBS, type LimbName } from '../rig/dimensions';
+import { BALL_OFFSET, LIMB_NAMES, type LimbName, LIMBS } from '../rig/dimensions';
 import type { SolvedLimb } from '../rig/skeleton';
 import { getShoulderCenter } from '../rig/trunk';
 import type { Snapshot } from './snapshot';

@@ -18,7 +18,9 @@ function measureRotation(part: string, before: Transform, after: Transform): Mea
 function measureSliding(name: LimbName, previous: Snapshot, current: Snapshot): Measurement[] {
   const before = previous.skeleton.limbs[name].worldTarget;
   const after = current.skeleton.limbs[name].worldTarget;
-  if (!before || !after) return [];
+  if (!before || !after) {
+    return [];
+  }
   const partIndex = PART_INDEX[name] + PARTS_PER_LIMB - 1;
   const step = after.clone().sub(before);
   return current.supports.flatMap(({ plane, clearances }, supportIndex): Measurement[] => {

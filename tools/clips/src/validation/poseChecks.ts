@@ -1,6 +1,6 @@
 import { MILLIMETRES_PER_METRE, RADIANS_PER_DEGREE } from '../math/scalar';
 import { transformDirection, Y_AXIS, Z_AXIS } from '../math/transform';
-import { LIMB_NAMES, LIMBS, type LimbName } from '../rig/dimensions';
+import { LIMB_NAMES, type LimbName, LIMBS } from '../rig/dimensions';
 import type { SolvedLimb } from '../rig/skeleton';
 import type { Measurement } from './checks';
 import { measureSelfIntersections } from './selfIntersection';

@@ -1,5 +1,6 @@
 import { Vector3, type Vector3Tuple } from 'three';
-import { measurePart, PART_INDEX, PARTS_PER_LIMB, type Part, type PartKind } from '../body/parts';
+
+import { measurePart, type Part, PART_INDEX, type PartKind, PARTS_PER_LIMB } from '../body/parts';
 import { MILLIMETRES_PER_METRE } from '../math/scalar';
 import type { Measurement } from './checks';
 
@@ -54,12 +55,18 @@ export function measureSelfIntersections(parts: Part[]): Measurement[] {
       const center = new Vector3(...coordinates);
       const radius = -part.shape(center);
       // Curled fingers have left their probes.
-      if (radius <= 0) continue;
+      if (radius <= 0) {
+        continue;
+      }
       center.applyMatrix4(part.localToWorld);
       for (const [otherIndex, other] of parts.entries()) {
-        if (other.kind === 'hair' || areAdjacent(index, otherIndex)) continue;
+        if (other.kind === 'hair' || areAdjacent(index, otherIndex)) {
+          continue;
+        }
         const depth = radius - measurePart(other, center);
-        if (depth <= 0) continue;
+        if (depth <= 0) {
+          continue;
+        }
         const pairName = [part.name, other.name].sort().join(' and ');
         measurements.push({
           check: 'selfIntersection',

@@ -1,4 +1,5 @@
 import { Plane } from 'three';
+
 import { createParts, type Part } from '../body/parts';
 import { measureClearances } from '../body/partSurface';
 import { Y_AXIS } from '../math/transform';
@@ -6,7 +7,7 @@ import type { HairStyle, Wall } from '../pose/types';
 import { createWallPlane } from '../pose/wall';
 import type { Skeleton } from '../rig/skeleton';
 
-export interface Support {
+interface Support {
   name: 'floor' | 'wall';
   plane: Plane;
   /** Distance of each part from the plane, in metres; negative in penetration. */

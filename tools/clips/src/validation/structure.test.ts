@@ -1,4 +1,4 @@
-import { STANDING, type Clip } from '../authoring';
+import { type Clip, STANDING } from '../authoring';
 import { buildClip } from '../testing/buildClip';
 import { findStructureErrors } from './structure';
 

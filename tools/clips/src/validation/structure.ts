@@ -29,7 +29,9 @@ export function findStructureErrors(clip: Clip): string[] {
     );
   }
   for (const [check, { reason }] of Object.entries(limits)) {
-    if (reason.trim() === '') errors.push(`limits.${check}.reason must not be empty`);
+    if (reason.trim() === '') {
+      errors.push(`limits.${check}.reason must not be empty`);
+    }
   }
   return errors;
 }

@@ -69,8 +69,9 @@ export function validateClip(
     const { check, part, value } = measurement;
     const { limit } = clip.limits?.[check] ?? CHECKS[check];
     const key = `${check} ${part}`;
-    if (value > (violations.get(key)?.value ?? limit))
+    if (value > (violations.get(key)?.value ?? limit)) {
       violations.set(key, { ...measurement, limit });
+    }
   }
   return [...violations.values()];
 }
