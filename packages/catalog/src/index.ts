@@ -1,9 +1,9 @@
 import essentials from '../packs/essentials.json';
 import nextLevel from '../packs/next-level.json';
 import sets from '../sets.json';
-import { catalogSetSchema, packSchema, type CatalogSet, type Pack } from './schema';
+import { type CatalogSet, catalogSetSchema, type Pack, packSchema } from './schema';
 
-export { CATEGORIES, DIFFICULTIES, EXERCISE_KINDS, POSTURES, packSchema } from './schema';
+export { CATEGORIES, DIFFICULTIES, EXERCISE_KINDS, packSchema } from './schema';
 export type {
   CatalogSet,
   Category,

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 export const CATEGORIES = ['fullBodyCore', 'legsGlutes', 'cardioHiit', 'mobilityYoga'] as const;
 export const EXERCISE_KINDS = ['reps', 'timed'] as const;
 export const DIFFICULTIES = [1, 2, 3] as const;
-export const POSTURES = ['standing', 'floor'] as const;
+const POSTURES = ['standing', 'floor'] as const;
 
 /** Lucide icon file names. */
 const SET_ICON_NAMES = [
@@ -34,10 +34,10 @@ const SET_ICON_NAMES = [
   'zap',
 ] as const;
 
-const createStringSchema = (maxLength: number) =>
+const createStringSchema = (maxLength: number): z.ZodMiniString<string> =>
   z.string().check(z.minLength(1), z.maxLength(maxLength));
 
-const createIntegerSchema = (minimum: number, maximum: number) =>
+const createIntegerSchema = (minimum: number, maximum: number): z.ZodMiniNumberFormat =>
   z.int().check(z.gte(minimum), z.lte(maximum));
 
 /** Ids are used in URL paths and file names, so they exclude separators and dots. */

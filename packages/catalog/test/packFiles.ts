@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { packSchema } from '../src';
 
 const PACKS_DIRECTORY = path.join(__dirname, '../packs');
