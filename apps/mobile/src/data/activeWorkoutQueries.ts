@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { ActiveWorkout } from '@/domain/workout/types';
 
 import type { Database } from './database';
-import { buildEntryRows, deleteEntriesFrom, listEntries, prepareEntryInsert } from './entryQueries';
+import { deleteEntriesFrom, insertEntries, listEntries } from './entryQueries';
 import { workouts } from './schema/workoutTables';
 
 export function findActiveWorkout(database: Database): ActiveWorkout | null {
@@ -33,7 +33,7 @@ export function saveActiveWorkout(
     .onConflictDoUpdate({ target: workouts.id, set: { rerollsUsed, activeState } })
     .run();
   if (entries.length > storedEntryCount) {
-    buildEntryRows(workout).slice(storedEntryCount).forEach(prepareEntryInsert(database));
+    insertEntries(database, id, entries.slice(storedEntryCount), storedEntryCount);
   } else if (entries.length < storedEntryCount) {
     deleteEntriesFrom(database, id, entries.length);
   }

@@ -6,16 +6,14 @@ import type { Entry } from '@/domain/workout/types';
 
 import { getAggregateRow, maxOrZero, sumOrZero } from './aggregates';
 import type { Database } from './database';
+import { memoizeQuery } from './memoizeQuery';
 import { exercises } from './schema/catalogTables';
 import { entries, workouts } from './schema/workoutTables';
 
-type EntryRow = typeof entries.$inferInsert;
-
 export type ExerciseRecord = { entryCount: number; totalAmount: number; bestAmount: number };
 
-/** Builds the query once, for callers that read many workouts. */
-export function prepareEntryReader(database: Database): (workoutId: string) => Entry[] {
-  const query = database
+const getEntriesQuery = memoizeQuery(database =>
+  database
     .select({
       id: entries.id,
       exerciseId: entries.exerciseId,
@@ -29,21 +27,15 @@ export function prepareEntryReader(database: Database): (workoutId: string) => E
     .from(entries)
     .where(eq(entries.workoutId, sql.placeholder('workoutId')))
     .orderBy(entries.order)
-    .prepare();
-  return workoutId => query.all({ workoutId });
-}
+    .prepare(),
+);
 
 export function listEntries(database: Database, workoutId: string): Entry[] {
-  return prepareEntryReader(database)(workoutId);
+  return getEntriesQuery(database).all({ workoutId });
 }
 
-export function buildEntryRows(workout: { id: string; entries: Entry[] }): EntryRow[] {
-  return workout.entries.map((entry, order) => ({ ...entry, workoutId: workout.id, order }));
-}
-
-/** Builds the statement once, for callers that insert many entries. */
-export function prepareEntryInsert(database: Database): (row: EntryRow) => void {
-  const statement = database
+const getInsertQuery = memoizeQuery(database =>
+  database
     .insert(entries)
     .values({
       id: sql.placeholder('id'),
@@ -57,10 +49,19 @@ export function prepareEntryInsert(database: Database): (row: EntryRow) => void 
       amount: sql.placeholder('amount'),
       completedAt: sql.placeholder('completedAt'),
     })
-    .prepare();
-  return row => {
-    statement.run(row);
-  };
+    .prepare(),
+);
+
+/** Inserts `newEntries` with consecutive `order` values from `firstOrder`. */
+export function insertEntries(
+  database: Database,
+  workoutId: string,
+  newEntries: Entry[],
+  firstOrder = 0,
+): void {
+  for (const [index, entry] of newEntries.entries()) {
+    getInsertQuery(database).run({ ...entry, workoutId, order: firstOrder + index });
+  }
 }
 
 export function deleteEntriesFrom(database: Database, workoutId: string, firstOrder: number): void {

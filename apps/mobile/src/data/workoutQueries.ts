@@ -6,12 +6,8 @@ import type { EndedStatus } from '@/domain/workout/types';
 import { calculateWorkoutTotals, type WorkoutTotals } from '@/domain/workout/workoutTotals';
 
 import type { Database } from './database';
-import {
-  buildEntryRows,
-  listEntries,
-  prepareEntryInsert,
-  prepareEntryReader,
-} from './entryQueries';
+import { insertEntries, listEntries } from './entryQueries';
+import { memoizeQuery } from './memoizeQuery';
 import { workouts } from './schema/workoutTables';
 
 export type WorkoutListItem = Pick<
@@ -41,7 +37,6 @@ const endedWorkoutColumns = {
 
 /** Inserts each workout with its totals and entries. A workout whose id is stored is skipped. */
 export function insertEndedWorkouts(database: Database, endedWorkouts: EndedWorkout[]): void {
-  const insertEntry = prepareEntryInsert(database);
   for (const workout of endedWorkouts) {
     const { categoryXp, ...totals } = calculateWorkoutTotals(workout);
     const { changes } = database
@@ -57,7 +52,7 @@ export function insertEndedWorkouts(database: Database, endedWorkouts: EndedWork
       .onConflictDoNothing({ target: workouts.id })
       .run();
     if (changes > 0) {
-      buildEntryRows(workout).forEach(insertEntry);
+      insertEntries(database, workout.id, workout.entries);
     }
   }
 }
@@ -67,12 +62,16 @@ export function deleteWorkoutRow(database: Database, workoutId: string): void {
   database.delete(workouts).where(eq(workouts.id, workoutId)).run();
 }
 
-export function findEndedWorkout(database: Database, workoutId: string): EndedWorkout | null {
-  const row = database
+const getEndedWorkoutQuery = memoizeQuery(database =>
+  database
     .select(endedWorkoutColumns)
     .from(workouts)
-    .where(and(eq(workouts.id, workoutId), isEnded))
-    .get();
+    .where(and(eq(workouts.id, sql.placeholder('workoutId')), isEnded))
+    .prepare(),
+);
+
+export function findEndedWorkout(database: Database, workoutId: string): EndedWorkout | null {
+  const row = getEndedWorkoutQuery(database).get({ workoutId });
   return row ? { ...row, entries: listEntries(database, workoutId) } : null;
 }
 
@@ -97,12 +96,11 @@ export function listWorkoutPage(
 
 /** Reads the whole history, oldest first. Only the backup needs it. */
 export function listEndedWorkouts(database: Database): EndedWorkout[] {
-  const readEntries = prepareEntryReader(database);
   return database
     .select(endedWorkoutColumns)
     .from(workouts)
     .where(isEnded)
     .orderBy(workouts.endedAt, workouts.id)
     .all()
-    .map(row => ({ ...row, entries: readEntries(row.id) }));
+    .map(row => ({ ...row, entries: listEntries(database, row.id) }));
 }

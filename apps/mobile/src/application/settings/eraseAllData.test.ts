@@ -76,3 +76,12 @@ it('clears the media cache', async () => {
 
   expect(context.services.mediaCache.cachedUris.size).toBe(0);
 });
+
+it('leaves foreign keys on, also when its cached statements run again', async () => {
+  const context = await createUsedContext();
+
+  await eraseAllData(context);
+  await eraseAllData(context);
+
+  expect(context.services.sqlite.exec('PRAGMA foreign_keys')[0]?.values).toEqual([[1]]);
+});
