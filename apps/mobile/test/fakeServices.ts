@@ -48,9 +48,9 @@ type Fakes = {
 export type FakeServices = Omit<Services, keyof Fakes> & Fakes;
 
 /** Creates in-memory services. Starting the app again with the same object simulates a restart. */
-export async function createFakeServices(): Promise<FakeServices> {
+export async function createFakeServices(databaseFile?: Uint8Array): Promise<FakeServices> {
   const sqlJs = await initSqlJs();
-  const sqlite = new sqlJs.Database();
+  const sqlite = new sqlJs.Database(databaseFile);
 
   return {
     api: createFakeApiClient(),
