@@ -1,4 +1,5 @@
 module.exports = {
+  displayName: 'dev',
   rootDir: '..',
   roots: ['<rootDir>/server', '<rootDir>/stub-api'],
   testEnvironment: 'node',

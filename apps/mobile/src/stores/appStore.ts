@@ -6,7 +6,7 @@ import type { Settings } from '@/domain/settings';
 import type { ActiveWorkout } from '@/domain/workout/types';
 import type { WorkoutSummary } from '@/domain/workout/workoutSummary';
 
-export type DemoDownload =
+type DemoDownload =
   | { status: 'idle' | 'failed' }
   | { status: 'running'; remainingCount: number; abortController: AbortController };
 

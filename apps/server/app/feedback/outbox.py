@@ -58,9 +58,8 @@ def forward_next_feedback(engine: Engine, send_feedback: SendFeedback) -> bool:
         row.attempt_count += 1
         try:
             send_feedback(row)
-        except (
-            Exception
-        ) as error:  # Any failure must reschedule the row, or it would block the rest.
+        except Exception as error:
+            # Any failure must reschedule the row, or it would block the rest.
             row.next_attempt_at = datetime.now(UTC) + get_retry_delay(row.attempt_count)
             logger.warning(
                 "Attempt %d to send feedback %s failed: %s", row.attempt_count, row.id, error

@@ -2,7 +2,7 @@ import type { Exercise } from '@pipstep/catalog';
 
 export type StoredExercise = Exercise & { isRetired: boolean };
 
-export type Availability = 'playable' | 'locked' | 'retired';
+type Availability = 'playable' | 'locked' | 'retired';
 
 export type CatalogExercise = Exercise & { availability: Availability };
 

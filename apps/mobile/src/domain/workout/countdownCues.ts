@@ -2,7 +2,7 @@ import { MS_PER_SECOND } from '@/domain/time';
 
 import type { Turn } from './types';
 
-export type CueType = 'countdownTick' | 'countdownStart' | 'switchSide' | 'countdownEnd';
+type CueType = 'countdownTick' | 'countdownStart' | 'switchSide' | 'countdownEnd';
 
 export type CountdownCue = { type: CueType; time: number };
 

@@ -20,7 +20,7 @@ export type Entry = {
   completedAt: number;
 };
 
-export type Countdown =
+type Countdown =
   | { status: 'ready' }
   | { status: 'running'; startsAt: number; endsAt: number }
   | { status: 'paused'; remainingMs: number };
@@ -40,7 +40,7 @@ export type Turn = {
 export type PromptReason = 'completed' | 'skipped' | 'setComplete' | 'goalReached' | 'poolEmpty';
 
 /** The state between turns, in which the user chooses to roll again or to finish. */
-export type Prompt = { type: 'prompt'; reason: PromptReason };
+type Prompt = { type: 'prompt'; reason: PromptReason };
 
 /** The position of a workout in its sequence of exercises. Undo restores an earlier cursor. */
 export type WorkoutCursor = {

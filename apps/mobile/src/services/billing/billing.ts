@@ -11,7 +11,7 @@ export type BillingError = 'failed' | 'timedOut' | 'offline' | 'unavailable';
 export type ProductsResult = { status: 'success'; products: Product[] } | { status: BillingError };
 export type PurchaseResult = { status: 'success' | 'cancelled' | 'pending' | BillingError };
 export type RestoreResult = { status: 'success' | 'nothingToRestore' | 'cancelled' | BillingError };
-export type EntitlementResult = { status: 'entitled' | 'notEntitled' | BillingError };
+type EntitlementResult = { status: 'entitled' | 'notEntitled' | BillingError };
 
 /** The store that sells the one non-consumable product. Errors are results; no method rejects. */
 export type Billing = {
