@@ -16,6 +16,8 @@ const VARIANTS = {
 export type ToastOptions = {
   message: string;
   variant?: keyof typeof VARIANTS;
+  /** `top` is below the screen header, and `bottom` clears a footer with one row of buttons. */
+  placement?: 'top' | 'bottom';
   /** Pressing it also hides the toast. */
   action?: Action;
 };
@@ -27,6 +29,7 @@ type ToastProps = ToastOptions & {
 export function Toast({
   message,
   variant = 'default',
+  placement = 'top',
   action,
   rootProps,
 }: ToastProps): ReactElement {
@@ -41,7 +44,7 @@ export function Toast({
   return (
     <HeroToast
       {...rootProps}
-      placement="top"
+      placement={placement}
       className={mergeClasses(
         'min-h-14 flex-row items-center gap-3 rounded-main py-1.5 pr-1.5 pl-5 shadow-raised',
         className,

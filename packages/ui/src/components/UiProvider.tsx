@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-// Toasts appear below the screen header, where they cover neither its buttons nor the footer's.
+// A toast outlasts a change of screen, so it always clears the buttons of a header or a footer.
 const TOAST_TOP_OFFSET = 62;
+const TOAST_BOTTOM_OFFSET = 70;
 
 type UiProviderProps = {
   children: ReactNode;
@@ -28,7 +29,12 @@ function OverlayProvider({ children }: UiProviderProps): ReactElement {
     <HeroUINativeProvider
       config={{
         devInfo: { stylingPrinciples: false },
-        toast: { insets: { top: insets.top + TOAST_TOP_OFFSET } },
+        toast: {
+          insets: {
+            top: insets.top + TOAST_TOP_OFFSET,
+            bottom: insets.bottom + TOAST_BOTTOM_OFFSET,
+          },
+        },
       }}
     >
       {children}

@@ -1,5 +1,5 @@
-import { SectionHeader, useToast, type ScrollProps } from '@pipstep/ui';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ScrollProps, SectionHeader, useToast } from '@pipstep/ui';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -41,6 +41,10 @@ export function DraftList({
   const repScale = useSetting('repScale');
   const dragGesture = useMemo(() => createDragGesture(), []);
   const [menuItem, setMenuItem] = useState<DraftItem | null>(null);
+  const hideUndoToastRef = useRef<() => void>(null);
+
+  // After the editor closes, Undo has no effect and its toast would cover the next screen.
+  useEffect(() => () => hideUndoToastRef.current?.(), []);
 
   const exerciseIds = items.map(item => item.exerciseId);
   const minutes = estimateMinutes(resolveExercises(catalog, exerciseIds), repScale);
@@ -52,8 +56,9 @@ export function DraftList({
   function handleRemove(item: DraftItem): void {
     const index = items.indexOf(item);
     removeItem(item);
-    showToast({
+    hideUndoToastRef.current = showToast({
       message: t('sets.editor.removed', { name: getName(item) }),
+      placement: 'bottom',
       action: { label: t('common.undo'), onPress: () => restoreItem(item, index) },
     });
   }

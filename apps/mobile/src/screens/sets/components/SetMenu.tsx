@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteUserSet, duplicateSet } from '@/application/sets/userSets';
@@ -36,7 +36,7 @@ export function SetMenu({ set }: SetMenuProps): ReactElement {
     }
     runOperation(context => {
       openNewUserSet(navigation, duplicateSet(context, set));
-      showToast({ message: t('sets.detail.duplicated') });
+      showToast({ message: t('sets.detail.duplicated'), placement: 'bottom' });
     });
   }
 
