@@ -4,6 +4,9 @@ import { View } from 'react-native';
 
 import type { Appearance } from './appearance';
 
+/** A longer title would wrap at the figure size. */
+const MAX_FIGURE_TITLE_LENGTH = 16;
+
 type DetailHeadingProps = Appearance & {
   title: string;
   subtitle: string;
@@ -14,7 +17,7 @@ export function DetailHeading({ icon, tone, title, subtitle }: DetailHeadingProp
     <View className="flex-row items-center gap-3.5">
       <IconTile icon={icon} tone={tone} size="large" />
       <View className="flex-1">
-        <Text role="heading" variant="figure">
+        <Text role="heading" variant={title.length > MAX_FIGURE_TITLE_LENGTH ? 'title' : 'figure'}>
           {title}
         </Text>
         <Text color="muted">{subtitle}</Text>

@@ -15,15 +15,15 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Hand from 'lucide-react-native/icons/hand';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
   applyDiceFilter,
-  RESTRICTIONS,
   type DiceFilter,
   type Restriction,
+  RESTRICTIONS,
 } from '@/domain/dice/diceFilter';
 import { toggleItem } from '@/domain/toggleItem';
 import { useAppStore, useSetting } from '@/hooks/useAppStore';
@@ -102,6 +102,7 @@ export function DiceFilterSheet({ isOpen, onClose }: DiceFilterSheetProps): Reac
             onSelectedChange={() =>
               setChanges({ ...changes, difficulties: toggleItem(difficulties, difficulty) })
             }
+            className="grow justify-center px-2.5"
           />
         ))}
       </View>

@@ -10,12 +10,15 @@ import { CATEGORY_APPEARANCE } from './appearance';
 
 type ExerciseThumbnailProps = {
   exercise: Exercise;
+  /** The size of the category icon. */
+  iconSize?: number;
   className?: string;
 };
 
 /** Shows the category tile until the thumbnail is cached. */
 export function ExerciseThumbnail({
   exercise,
+  iconSize = 24,
   className = 'size-13',
 }: ExerciseThumbnailProps): ReactElement {
   const { uri, evictFile } = useMediaFile(exercise.mediaId, 'thumbnail');
@@ -33,7 +36,7 @@ export function ExerciseThumbnail({
       {uri ? (
         <Image source={{ uri }} onError={evictFile} style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon icon={icon} size={24} color={`${tone}-text`} />
+        <Icon icon={icon} size={iconSize} color={`${tone}-text`} />
       )}
     </View>
   );

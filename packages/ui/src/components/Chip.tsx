@@ -11,6 +11,7 @@ type ChipProps = {
   isSelected: boolean;
   onSelectedChange: (isSelected: boolean) => void;
   isDisabled?: boolean;
+  className?: string;
 };
 
 export function Chip({
@@ -18,6 +19,7 @@ export function Chip({
   isSelected,
   onSelectedChange,
   isDisabled = false,
+  className,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'inverse-foreground' : 'foreground';
 
@@ -32,6 +34,7 @@ export function Chip({
         'min-h-11 flex-row items-center gap-1.5 rounded-full border px-4 py-2',
         isSelected ? 'border-inverse bg-inverse' : 'border-border bg-surface',
         isDisabled && 'opacity-45',
+        className,
       )}
     >
       {isSelected && <Icon icon={Check} size={16} color={color} />}

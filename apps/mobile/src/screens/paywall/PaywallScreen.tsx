@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/BackHeader';
 import { PurchaseNotice } from '@/components/PurchaseNotice';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { BenefitList } from './components/BenefitList';
@@ -14,11 +15,12 @@ import { usePaywall } from './usePaywall';
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { isShortScreen } = useLayoutSize();
   const isPremium = useAppStore(state => state.catalog.isPremium);
   const { displayPrice, isLoadingProduct, pendingRequest, status, reloadProduct, sendRequest } =
     usePaywall(() => {
       navigation.goBack();
-      showToast({ message: t('paywall.owned') });
+      showToast({ message: t('paywall.owned'), placement: 'bottom' });
     });
 
   const ownedFooter = (
@@ -42,6 +44,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       )}
       <Button
         variant="secondary"
+        size={isShortScreen ? 'small' : 'medium'}
         label={t('paywall.restore')}
         isLoading={pendingRequest === 'restore'}
         isDisabled={pendingRequest === 'buy'}

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MODE_APPEARANCE, type Appearance } from '@/components/appearance';
+import { type Appearance, MODE_APPEARANCE } from '@/components/appearance';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 
@@ -16,7 +16,7 @@ export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openNewWorkout } = useWorkoutLauncher();
-  const { isLargeText } = useLayoutSize();
+  const { isShortScreen, isLargeText } = useLayoutSize();
 
   const tiles: Tile[] = [
     {
@@ -49,10 +49,10 @@ export function HomeTiles(): ReactElement {
           className={isLargeText ? 'w-full' : 'grow basis-2/5'}
         >
           <ListRow
-            size="large"
+            size={isShortScreen ? 'medium' : 'large'}
             title={title}
-            leading={<IconTile {...appearance} />}
-            className="pr-1"
+            leading={<IconTile {...appearance} size={isShortScreen ? 'small' : 'medium'} />}
+            className="pr-1 pl-3"
           />
         </Card>
       ))}

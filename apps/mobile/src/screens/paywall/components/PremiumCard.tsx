@@ -6,12 +6,18 @@ import { View } from 'react-native';
 import { ExerciseThumbnail } from '@/components/ExerciseThumbnail';
 import { resolveExercises } from '@/domain/exercises/catalog';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 const FEATURED_EXERCISE_IDS = ['pistol-squat', 'star-jump', 'triangle-pose'];
 const THUMBNAIL_CLASSES = [
   'size-24 -rotate-9',
   'z-10 -mx-2 size-29 shadow-raised',
   'size-24 rotate-9',
+];
+const COMPACT_THUMBNAIL_CLASSES = [
+  'size-16 -rotate-9',
+  'z-10 -mx-1 size-18 shadow-raised',
+  'size-16 rotate-9',
 ];
 
 type PremiumCardProps = {
@@ -21,15 +27,19 @@ type PremiumCardProps = {
 export function PremiumCard({ title }: PremiumCardProps): ReactElement {
   const { t } = useTranslation();
   const catalog = useAppStore(state => state.catalog);
+  const { isShortScreen, isLargeText } = useLayoutSize();
+  const isCompact = isShortScreen || isLargeText;
+  const thumbnailClasses = isCompact ? COMPACT_THUMBNAIL_CLASSES : THUMBNAIL_CLASSES;
 
   return (
-    <Card variant="main" className="items-center py-5.5">
-      <View className="flex-row items-center pb-4">
+    <Card variant="main" className={isCompact ? 'items-center py-3.5' : 'items-center py-5.5'}>
+      <View className="flex-row items-center pb-3.5">
         {resolveExercises(catalog, FEATURED_EXERCISE_IDS).map((exercise, index) => (
           <ExerciseThumbnail
             key={exercise.id}
             exercise={exercise}
-            className={THUMBNAIL_CLASSES[index]}
+            iconSize={isCompact ? 30 : 44}
+            className={thumbnailClasses[index]}
           />
         ))}
       </View>

@@ -3,13 +3,16 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Turn } from '@/domain/workout/types';
 import { MAX_REP_COUNT, MIN_REP_COUNT } from '@/domain/workout/workoutActions';
 import { formatAmount } from '@/i18n/format';
 
 import { useWorkoutDispatch } from '../useWorkoutDispatch';
+
+/** On a narrower screen the die shrinks, so that a two-digit amount and its unit share a line. */
+const MIN_REGULAR_WIDTH = 375;
 
 type RepsCardProps = {
   turn: Turn;
@@ -19,17 +22,18 @@ export function RepsCard({ turn }: RepsCardProps): ReactElement {
   const { t } = useTranslation();
   const dispatchAction = useWorkoutDispatch();
   const { id: turnId, amount, roll, exercise } = turn;
+  const dieSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 38 : 50;
   const sideAmounts = { first: Math.ceil(amount / 2), second: Math.floor(amount / 2) };
 
   return (
-    <Card className="px-3.5 py-1">
-      <View className="flex-row items-center gap-2">
-        <Die pipCount={roll} size={50} rotation={-6} />
+    <Card className="px-3 py-1">
+      <View className="flex-row items-center gap-1.5">
+        <Die pipCount={roll} size={dieSize} rotation={-6} />
         <View
           accessible
           aria-label={formatAmount('reps', amount)}
           aria-live="polite"
-          className="flex-1 flex-row flex-wrap items-baseline gap-x-1"
+          className="flex-1 flex-row flex-wrap items-baseline justify-center gap-x-1"
         >
           <Text variant="amount">{amount}</Text>
           <Text variant="label" color="muted" maxFontSizeMultiplier={1.2}>

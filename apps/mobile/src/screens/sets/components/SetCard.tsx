@@ -26,7 +26,9 @@ export function SetCard({ set }: SetCardProps): ReactElement {
   const { exercises, estimatedMinutes, isLocked } = useSetContents(set);
   // When they do not all fit, the last tile counts the rest.
   const thumbnailCount = exercises.length > TILE_COUNT ? TILE_COUNT - 1 : exercises.length;
-  const premiumTag = isLocked && <Tag icon={Lock} label={t('common.premium')} />;
+  const premiumTag = isLocked && (
+    <Tag icon={Lock} label={t('common.premium')} className="gap-1 px-2" />
+  );
 
   return (
     <Card padding="rows" onPress={() => navigation.navigate('SetDetail', { setId: set.id })}>
@@ -40,7 +42,7 @@ export function SetCard({ set }: SetCardProps): ReactElement {
         leading={<IconTile {...getSetAppearance(set)} />}
         trailing={!isLargeText && premiumTag}
         hasChevron={!isLocked}
-        className="pr-3.5 pl-3.5"
+        className="gap-2.5 pr-3 pl-3.5"
       />
       {isLargeText && premiumTag && <View className="items-start px-3.5 pb-3">{premiumTag}</View>}
       <View aria-hidden className="flex-row px-2.75 pb-2.5">

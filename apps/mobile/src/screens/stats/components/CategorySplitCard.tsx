@@ -16,7 +16,7 @@ export function CategorySplitCard({ shares }: CategorySplitCardProps): ReactElem
   const { t } = useTranslation();
 
   return (
-    <Card className="flex-row flex-wrap items-center justify-center gap-4 p-4.5">
+    <Card className="flex-row flex-wrap items-center justify-center gap-3.5 px-4 py-4.5">
       <DonutChart shares={shares} />
       <View className="max-w-full grow gap-1.5">
         {shares.map(({ category, percent }) => (

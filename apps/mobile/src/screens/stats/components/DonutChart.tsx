@@ -7,7 +7,7 @@ import { CATEGORY_APPEARANCE } from '@/components/appearance';
 import type { CategoryShare } from '@/domain/progress/categoryShares';
 import { sumBy } from '@/domain/sum';
 
-const SIZE = 92;
+const SIZE = 84;
 const STROKE_WIDTH = 16;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

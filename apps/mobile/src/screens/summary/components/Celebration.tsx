@@ -1,13 +1,15 @@
-import { Die, mergeClasses, TONE_FILL_CLASSES, type Tone } from '@pipstep/ui';
+import { Die, mergeClasses, type Tone, TONE_FILL_CLASSES } from '@pipstep/ui';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
-  type SharedValue,
 } from 'react-native-reanimated';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 /** `x` and `y` are the final offset from the centre of the die. */
 type Particle = { x: number; y: number; rotation: number; tone: Tone };
@@ -23,6 +25,7 @@ const PARTICLES: Particle[] = [
 ];
 
 export function Celebration(): ReactElement {
+  const { isShortScreen } = useLayoutSize();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -34,12 +37,15 @@ export function Celebration(): ReactElement {
   }));
 
   return (
-    <View aria-hidden className="h-34 items-center justify-center">
+    <View
+      aria-hidden
+      className={mergeClasses('items-center justify-center', isShortScreen ? 'h-24' : 'h-34')}
+    >
       {PARTICLES.map(particle => (
         <ConfettiParticle key={particle.x} {...particle} progress={progress} />
       ))}
       <Animated.View style={dieStyle}>
-        <Die icon={Check} size={112} />
+        <Die icon={Check} size={isShortScreen ? 80 : 112} />
       </Animated.View>
     </View>
   );
