@@ -4,7 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isPlayable, type CatalogExercise } from '@/domain/exercises/catalog';
+import { type CatalogExercise, isPlayable } from '@/domain/exercises/catalog';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinDetails } from '@/i18n/format';
 
 import { ExerciseThumbnail } from './ExerciseThumbnail';
@@ -24,6 +25,7 @@ export function ExerciseRow({
   trailing,
 }: ExerciseRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayoutSize();
   const { availability } = exercise;
 
   return (
@@ -36,6 +38,7 @@ export function ExerciseRow({
           : joinDetails(t(`common.category.${exercise.category}`), t(`exercises.${availability}`))
       }
       value={value}
+      isValueStacked={isLargeText || !isPlayable(exercise)}
       titleColor={isPlayable(exercise) ? 'foreground' : 'muted'}
       leading={
         <View className={isPlayable(exercise) ? undefined : 'opacity-45'}>

@@ -2,7 +2,9 @@ import { Card, Text } from '@pipstep/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-export type FigureData = { value: string; label: string };
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+
+type FigureData = { value: string; label: string };
 
 type FigureProps = FigureData & {
   /** Smaller text directly after `value`. */
@@ -32,10 +34,17 @@ type FigureCardProps = {
 };
 
 export function FigureCard({ figures }: FigureCardProps): ReactElement {
+  // Four figures in large text would otherwise wrap as three and one.
+  const hasTwoColumns = useLayoutSize().isLargeText && figures.length === 4;
+
   return (
     <Card className="flex-row flex-wrap justify-around gap-x-4 gap-y-3">
       {figures.map(figure => (
-        <Figure key={figure.label} {...figure} className="items-center" />
+        <Figure
+          key={figure.label}
+          {...figure}
+          className={hasTwoColumns ? 'min-w-2/5 items-center' : 'items-center'}
+        />
       ))}
     </Card>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATION_MS } from '../theme/motion';
 import { Button, type ButtonProps } from './Button';
 
+const MARGIN = 12;
 const CONTENT_ANIMATION = {
   entering: FadeIn.duration(DURATION_MS.medium),
   exiting: FadeOut.duration(DURATION_MS.fast),
@@ -48,8 +49,8 @@ export function Dialog({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             className="w-full max-w-100"
-            contentContainerClassName="py-3"
-            style={{ flexGrow: 0, marginBottom: insets.bottom }}
+            contentContainerStyle={{ paddingTop: MARGIN, paddingBottom: insets.bottom + MARGIN }}
+            style={{ flexGrow: 0 }}
           >
             <HeroDialog.Content
               isSwipeable={false}

@@ -30,6 +30,8 @@ type ListRowProps = {
   overline?: string;
   subtitle?: string;
   value?: string;
+  /** Moves `value` below the subtitle, which leaves the title the full width. */
+  isValueStacked?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Use `medium` for one of several rows in a Card, and `large` for its only content. */
@@ -49,6 +51,7 @@ export function ListRow({
   overline,
   subtitle,
   value,
+  isValueStacked = false,
   leading,
   trailing,
   size = 'medium',
@@ -66,6 +69,15 @@ export function ListRow({
     isDisabled && 'opacity-45',
     className,
   );
+  const valueText = value ? (
+    <Text
+      variant={valueVariant}
+      color={titleColor === 'muted' ? 'muted' : valueColor}
+      className={isValueStacked ? undefined : 'max-w-1/3 text-right'}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -75,12 +87,10 @@ export function ListRow({
         subtitle={subtitle}
         titleVariant={titleVariant}
         titleColor={titleColor}
-      />
-      {value ? (
-        <Text variant={valueVariant} color={valueColor} className="max-w-1/3 text-right">
-          {value}
-        </Text>
-      ) : null}
+      >
+        {isValueStacked && valueText}
+      </RowText>
+      {!isValueStacked && valueText}
       {trailing}
       {isLoading && <Spinner />}
       {hasChevron && !isLoading && <Icon icon={ChevronRight} color="muted" />}

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { mergeClasses } from '../theme/mergeClasses';
@@ -15,6 +15,9 @@ const VARIANTS = {
   info: { className: 'bg-neutral-tint', color: 'neutral-text', icon: Info, role: 'status' },
   success: { className: 'bg-sage-tint', color: 'sage-text', icon: CircleCheck, role: 'status' },
 } as const;
+
+// At a font scale of 1. With less room than this, `action` wraps onto its own line.
+const MIN_MESSAGE_WIDTH = 110;
 
 type NoticeProps = {
   message: string;
@@ -33,21 +36,29 @@ export function Notice({
   className,
 }: NoticeProps): ReactElement {
   const { color, role } = VARIANTS[variant];
+  const minWidth = MIN_MESSAGE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   useAnnouncement(message);
 
   return (
     <View
       className={mergeClasses(
-        'flex-row items-center gap-3 rounded-notice py-2 pr-2 pl-4',
+        'flex-row flex-wrap items-center justify-end gap-x-3 rounded-notice py-2 pl-4',
+        action ? 'pr-2' : 'pr-4',
         VARIANTS[variant].className,
         className,
       )}
     >
       <Icon icon={icon} color={color} />
-      <Text role={role} variant="control" color={color} className="flex-1 py-1.5">
+      <Text
+        role={role}
+        variant="control"
+        color={color}
+        className="flex-1 py-1.5"
+        style={action && { minWidth }}
+      >
         {message}
       </Text>
-      {action && <Button {...action} variant="secondary" size="small" className="max-w-1/2" />}
+      {action && <Button {...action} variant="secondary" size="small" className="max-w-full" />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TextColorToken } from '../theme/tokens';
@@ -10,6 +10,7 @@ type RowTextProps = {
   subtitle?: string;
   titleVariant?: TextVariant;
   titleColor?: TextColorToken;
+  children?: ReactNode;
 };
 
 /** The text column of a ListRow or SwitchRow. */
@@ -19,6 +20,7 @@ export function RowText({
   subtitle,
   titleVariant = 'label',
   titleColor,
+  children,
 }: RowTextProps): ReactElement {
   return (
     <View className="flex-1 gap-px">
@@ -35,6 +37,7 @@ export function RowText({
           {subtitle}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }

@@ -33,6 +33,8 @@ export function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      // The placeholder cannot wrap.
+      maxFontSizeMultiplier={1.6}
       leading={<Icon icon={Search} color="muted" />}
       trailing={inputProps.value === '' ? null : clearButton}
       className="rounded-full border-surface pr-1"

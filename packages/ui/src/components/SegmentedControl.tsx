@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             value={String(option.value)}
             role="radio"
             aria-checked={option.value === value}
-            className="min-h-11 flex-1 px-1 active:opacity-70"
+            className="min-h-11 flex-1 px-0.5 active:opacity-70"
           >
             <Text
               variant="control"

@@ -12,6 +12,7 @@ import { Figure } from '@/components/Figure';
 import type { DayKey } from '@/domain/calendar';
 import { ARCHETYPE_UNLOCK_LEVEL } from '@/domain/progress/archetype';
 import { useHistoryQuery } from '@/hooks/useHistoryQuery';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { formatNumber } from '@/i18n/format';
 
 type LevelCardProps = {
@@ -21,6 +22,7 @@ type LevelCardProps = {
 export function LevelCard({ today }: LevelCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useLayoutSize();
   const { levelProgress, archetype, activeDayCount, weekActiveDayCount, nextMilestone } =
     useHistoryQuery(readProgressOverview, today);
 
@@ -40,7 +42,7 @@ export function LevelCard({ today }: LevelCardProps): ReactElement {
             label={t(`progress.archetype.${archetype}.name`)}
           />
         )}
-        <Text variant="caption" color="muted" className="ml-auto">
+        <Text variant="caption" color="muted" className={isLargeText ? 'w-full' : 'ml-auto'}>
           {t('home.levelXp', levelProgress)}
         </Text>
       </View>

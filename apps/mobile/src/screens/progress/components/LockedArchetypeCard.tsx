@@ -1,13 +1,15 @@
-import { Card, Text } from '@pipstep/ui';
+import { Card, mergeClasses, Text } from '@pipstep/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ArchetypeBadge } from '@/components/ArchetypeBadge';
 import { ARCHETYPE_BY_CATEGORY, ARCHETYPE_UNLOCK_LEVEL } from '@/domain/progress/archetype';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 export function LockedArchetypeCard(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayoutSize();
 
   return (
     <Card accessible className="gap-3">
@@ -22,9 +24,12 @@ export function LockedArchetypeCard(): ReactElement {
           {t('progress.archetypeLockedMessage')}
         </Text>
       </View>
-      <View className="flex-row flex-wrap justify-around gap-1">
+      <View className="flex-row flex-wrap justify-around gap-y-3">
         {Object.values(ARCHETYPE_BY_CATEGORY).map(archetype => (
-          <View key={archetype} className="items-center gap-1">
+          <View
+            key={archetype}
+            className={mergeClasses('items-center gap-1', isLargeText ? 'min-w-1/2' : 'min-w-16')}
+          >
             <ArchetypeBadge archetype={archetype} size={58} />
             <Text variant="caption" color="muted">
               {t(`progress.archetype.${archetype}.name`)}

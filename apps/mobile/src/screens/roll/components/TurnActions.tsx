@@ -23,13 +23,13 @@ type TurnActionsProps = {
 export function TurnActions({ workout, turn, isRolling }: TurnActionsProps): ReactElement {
   const { t } = useTranslation();
   const dispatchAction = useWorkoutDispatch();
-  const { isShortScreen } = useLayoutSize();
+  const { isShortScreen, isLargeText } = useLayoutSize();
   const loggedAmount = useClockValue(now => getLoggedAmount(turn, now));
   const rerollCount = getRemainingRerollCount(workout);
   const secondaryButtonProps = {
     variant: 'secondary',
     size: isShortScreen ? 'small' : 'medium',
-    className: 'flex-1 px-3',
+    className: isLargeText ? 'shrink grow px-2.5' : 'flex-1 px-3',
   } as const;
 
   return (
@@ -48,14 +48,14 @@ export function TurnActions({ workout, turn, isRolling }: TurnActionsProps): Rea
       <View className="flex-row gap-3">
         <Button
           {...secondaryButtonProps}
-          icon={Dices}
+          icon={isLargeText ? undefined : Dices}
           label={t('roll.reroll', { count: rerollCount })}
           isDisabled={isRolling || rerollCount === 0}
           onPress={() => dispatchAction({ type: 'reroll', turnId: turn.id })}
         />
         <Button
           {...secondaryButtonProps}
-          icon={SkipForward}
+          icon={isLargeText ? undefined : SkipForward}
           label={t('roll.skip')}
           isDisabled={isRolling}
           onPress={() => dispatchAction({ type: 'skip', turnId: turn.id })}

@@ -2,7 +2,6 @@ import { Text } from '@pipstep/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DemoMedia } from '@/components/DemoMedia';
 import { FadeInView } from '@/components/FadeInView';
 import { InstructionsCard } from '@/components/InstructionsCard';
 import type { ActiveWorkout, Turn } from '@/domain/workout/types';
@@ -12,6 +11,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useCountdownCues } from '../useCountdownCues';
 import { useTurnCues } from '../useTurnCues';
 import { CountdownCard } from './CountdownCard';
+import { DemoCard } from './DemoCard';
 import { RepsCard } from './RepsCard';
 import { RollingDice } from './RollingDice';
 import { TurnHeading } from './TurnHeading';
@@ -33,29 +33,35 @@ export function TurnView({ workout, turn, isRolling }: TurnViewProps): ReactElem
   if (isRolling) {
     return <RollingDice turn={turn} />;
   }
+  const heading = <TurnHeading workout={workout} turn={turn} />;
+  const amountCard =
+    exercise.kind === 'reps' ? <RepsCard turn={turn} /> : <CountdownCard turn={turn} />;
+  const instructions = <Text color="muted">{exercise.instructions}</Text>;
+
+  // Large text needs scrolling, so the instructions come last and the amount stays near the top.
+  if (isLargeText) {
+    return (
+      <FadeInView className="grow gap-3">
+        {!demo.isUnavailable && <DemoCard exercise={exercise} demo={demo} />}
+        {heading}
+        {amountCard}
+        {demo.isUnavailable ? <InstructionsCard exercise={exercise} isCompact /> : instructions}
+      </FadeInView>
+    );
+  }
   // On a short screen the instructions move beside the clip, so that nothing has to scroll.
-  const isCompact = isShortScreen && !isLargeText;
   return (
     <FadeInView className="grow gap-3">
       {demo.isUnavailable ? (
         <InstructionsCard exercise={exercise} isCompact={isShortScreen} />
       ) : (
-        <View className="min-h-36 grow flex-row overflow-hidden rounded-main border border-separator bg-clip">
-          <View className="flex-1">
-            <DemoMedia exerciseName={exercise.name} demo={demo} />
-          </View>
-          {isCompact && (
-            <Text variant="caption" color="clip-muted" className="w-1/2 self-center py-2 pr-3">
-              {exercise.instructions}
-            </Text>
-          )}
-        </View>
+        <DemoCard exercise={exercise} demo={demo} hasInstructions={isShortScreen} />
       )}
       <View className="gap-0.5">
-        <TurnHeading workout={workout} turn={turn} />
-        {!demo.isUnavailable && !isCompact && <Text color="muted">{exercise.instructions}</Text>}
+        {heading}
+        {!demo.isUnavailable && !isShortScreen && instructions}
       </View>
-      {exercise.kind === 'reps' ? <RepsCard turn={turn} /> : <CountdownCard turn={turn} />}
+      {amountCard}
     </FadeInView>
   );
 }

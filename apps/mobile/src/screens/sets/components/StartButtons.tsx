@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { WorkoutSet } from '@/domain/sets/workoutSet';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 
 type StartButtonsProps = {
@@ -16,23 +17,25 @@ type StartButtonsProps = {
 export function StartButtons({ set, isDisabled }: StartButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { openNewWorkout } = useWorkoutLauncher();
+  const { isLargeText } = useLayoutSize();
+  const buttonClassName = isLargeText ? 'shrink grow px-2.5' : 'flex-1 px-3';
 
   return (
     <View className="flex-row gap-3">
       <Button
         variant="secondary"
-        icon={Shuffle}
+        icon={isLargeText ? undefined : Shuffle}
         label={t('sets.detail.shuffleStart')}
         isDisabled={isDisabled}
         onPress={() => openNewWorkout({ mode: 'set', set, isShuffled: true })}
-        className="flex-1 px-3"
+        className={buttonClassName}
       />
       <Button
-        icon={Play}
+        icon={isLargeText ? undefined : Play}
         label={t('sets.detail.start')}
         isDisabled={isDisabled}
         onPress={() => openNewWorkout({ mode: 'set', set, isShuffled: false })}
-        className="flex-1 px-3"
+        className={buttonClassName}
       />
     </View>
   );

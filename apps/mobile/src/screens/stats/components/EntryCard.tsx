@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/domain/workout/types';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { formatAmount } from '@/i18n/format';
 
 type EntryCardProps = {
@@ -11,6 +12,7 @@ type EntryCardProps = {
 
 export function EntryCard({ entry }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayoutSize();
   const amount = formatAmount(entry.kind, entry.amount);
 
   return (
@@ -24,6 +26,7 @@ export function EntryCard({ entry }: EntryCardProps): ReactElement {
         title={entry.exerciseName}
         subtitle={t(`common.category.${entry.category}`)}
         value={amount}
+        isValueStacked={isLargeText}
         leading={<Die pipCount={entry.roll} size={42} />}
       />
     </Card>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { getLevelProgress } from '@/domain/progress/level';
 import { FINISH_BONUS_XP } from '@/domain/progress/xp';
 import type { WorkoutRewards } from '@/domain/workout/workoutSummary';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 import { XpCounter } from './XpCounter';
 
@@ -16,6 +17,7 @@ type XpCardProps = {
 
 export function XpCard({ rewards, hasFinishBonus }: XpCardProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayoutSize();
   const previousProgress = getLevelProgress(rewards.previousXpTotal);
   const { level, earnedXp, requiredXp } = getLevelProgress(rewards.xpTotal);
   const isLevelUp = level > previousProgress.level;
@@ -33,10 +35,10 @@ export function XpCard({ rewards, hasFinishBonus }: XpCardProps): ReactElement {
             {t('common.level', { level })}
           </Text>
         </View>
-        <View className="ml-auto max-w-full items-end pb-1">
+        <View className={isLargeText ? 'w-full' : 'ml-auto max-w-full items-end pb-1'}>
           <XpCounter xp={rewards.xpTotal - rewards.previousXpTotal} />
           {hasFinishBonus && (
-            <Text variant="caption" color="main-muted" className="text-right">
+            <Text variant="caption" color="main-muted">
               {t('summary.bonus', { count: FINISH_BONUS_XP })}
             </Text>
           )}
