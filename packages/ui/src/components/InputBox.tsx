@@ -37,7 +37,7 @@ export function InputBox({
   return (
     <View
       className={mergeClasses(
-        'rounded-card border-2 border-separator bg-surface px-4',
+        'rounded-card border-2 border-outline/60 bg-surface px-4',
         !inputProps.multiline && 'flex-row items-center gap-2.5',
         className,
         isFocused && 'border-foreground',

@@ -53,7 +53,10 @@ export function CountdownCard({ turn }: CountdownCardProps): ReactElement {
   }
 
   return (
-    <Card variant="main" className={mergeClasses('pt-1 pb-3.5', isEnded && 'bg-sage-tint')}>
+    <Card
+      variant="main"
+      className={mergeClasses('pt-1 pb-3.5 shadow-none', isEnded && 'bg-sage-tint')}
+    >
       <View className="flex-row items-center justify-between">
         {phase === 'leadIn' ? (
           <Text role="timer" variant="amount" color="main-accent">

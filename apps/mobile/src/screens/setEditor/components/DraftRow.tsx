@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { ExerciseRow } from '@/components/ExerciseRow';
@@ -42,11 +43,14 @@ export function DraftRow({ name, exercise, onOpenMenu, onRemove }: DraftRowProps
     <View className="pb-3">
       <Swipeable
         rightThreshold={REMOVE_THRESHOLD}
-        renderRightActions={() => <RemoveBackground />}
+        renderRightActions={(_, translation) => <RemoveBackground translation={translation} />}
         onSwipeableOpen={onRemove}
         containerStyle={{ overflow: 'visible' }}
       >
-        <Card padding="none" className={mergeClasses('flex-row', isDragged && 'shadow-raised')}>
+        <Card
+          padding="none"
+          className={mergeClasses('flex-row', isDragged && 'shadow-raised dark:border-outline')}
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -84,17 +88,27 @@ export function DraftRow({ name, exercise, onOpenMenu, onRemove }: DraftRowProps
   );
 }
 
-function RemoveBackground(): ReactElement {
+type RemoveBackgroundProps = {
+  translation: SharedValue<number>;
+};
+
+function RemoveBackground({ translation }: RemoveBackgroundProps): ReactElement {
   const { t } = useTranslation();
+  // Behind a row at rest, the colour would show through the row's antialiased corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: translation.get() < -1 ? 1 : 0 }));
 
   return (
-    <View aria-hidden className="flex-1 items-end justify-center rounded-card bg-danger pr-5">
+    <Animated.View
+      aria-hidden
+      className="flex-1 items-end justify-center rounded-card bg-danger pr-5"
+      style={visibilityStyle}
+    >
       <View className="items-center gap-0.5">
         <Icon icon={Trash} color="danger-foreground" />
-        <Text variant="captionStrong" color="danger-foreground">
+        <Text variant="captionStrong" color="danger-foreground" maxFontSizeMultiplier={1.3}>
           {t('sets.editor.remove')}
         </Text>
       </View>
-    </View>
+    </Animated.View>
   );
 }
