@@ -1,7 +1,7 @@
 import { Button, Sheet } from '@pipstep/ui';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { createPickerDate, getTimeOfDay } from '@/services/timePicker/pickerDate';
 import type { TimePickerProps } from '@/services/timePicker/timePicker';
@@ -17,7 +17,9 @@ export function BrowserTimePicker({
   onDismiss,
 }: TimePickerProps): ReactElement {
   const [editedValue, setEditedValue] = useState<string | null>(null);
-  if (!isOpen && editedValue !== null) setEditedValue(null);
+  if (!isOpen && editedValue !== null) {
+    setEditedValue(null);
+  }
   const initialDate = createPickerDate(initialTime);
   const value = editedValue ?? lightFormat(initialDate, INPUT_FORMAT);
 

@@ -37,14 +37,18 @@ export async function openBrowserSqliteConnection(): Promise<SqliteConnection> {
   function saveChanges(): void {
     isSaveScheduled = false;
     const revision = getRevision(database);
-    if (revision === savedRevision) return;
+    if (revision === savedRevision) {
+      return;
+    }
     savedRevision = revision;
     saveSnapshot(database.export()).catch(console.error);
   }
 
   /** Transactions are synchronous, so a microtask runs after their commit or rollback. */
   function scheduleSave(): void {
-    if (isSaveScheduled) return;
+    if (isSaveScheduled) {
+      return;
+    }
     isSaveScheduled = true;
     queueMicrotask(saveChanges);
   }

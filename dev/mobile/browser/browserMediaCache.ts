@@ -9,7 +9,9 @@ const blobStore = createStore('pipstep-media', 'blobs');
 async function fetchBlob(url: string, signal: AbortSignal): Promise<Blob> {
   // The HTTP cache would serve evicted files while offline, which hides the offline states.
   const response = await fetch(url, { signal, cache: 'no-store' });
-  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+  if (!response.ok) {
+    throw new Error(`GET ${url} returned status ${response.status}`);
+  }
   return response.blob();
 }
 

@@ -32,7 +32,9 @@ import { parseScenario, type Scenario } from './scenario';
 
 function createBilling({ billingOptions, isPremiumOwned, shouldStallPurchase }: Scenario): Billing {
   const billing = createFakeBilling(createMMKV({ id: 'fake-billing' }), billingOptions);
-  if (isPremiumOwned) billing.setOwned(true);
+  if (isPremiumOwned) {
+    billing.setOwned(true);
+  }
   return shouldStallPurchase ? { ...billing, buy: () => new Promise(() => undefined) } : billing;
 }
 
@@ -45,7 +47,9 @@ function createRandom({ seed, initialDraws }: Scenario): RandomSource {
 
 function createDevice({ shouldFailRender }: Scenario): DeviceInfo {
   const device = createBrowserDeviceInfo();
-  if (!shouldFailRender) return device;
+  if (!shouldFailRender) {
+    return device;
+  }
   return {
     ...device,
     // Home calls this while it renders.
@@ -71,8 +75,12 @@ function createDatabaseOpener(scenario: Scenario): Services['openSqliteConnectio
 export async function createBrowserServices(): Promise<Services> {
   const scenario = parseScenario(window.location.search);
   const apiUrl = scenario.apiUrl ?? getDevApiUrl(window.location.host);
-  if (scenario.hasPhoneInsets) applyPhoneInsets();
-  if (scenario.fontScale !== 1) applyFontScale(scenario.fontScale);
+  if (scenario.hasPhoneInsets) {
+    applyPhoneInsets();
+  }
+  if (scenario.fontScale !== 1) {
+    applyFontScale(scenario.fontScale);
+  }
 
   const services: Services = {
     api: createApiClient({ baseUrl: apiUrl, crashReporter }),
@@ -92,6 +100,8 @@ export async function createBrowserServices(): Promise<Services> {
     speech: createDeviceSpeech(crashReporter),
     TimePicker: BrowserTimePicker,
   };
-  if (scenario.hasSampleHistory) await writeSampleHistory(services);
+  if (scenario.hasSampleHistory) {
+    await writeSampleHistory(services);
+  }
   return services;
 }

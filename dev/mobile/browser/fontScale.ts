@@ -8,9 +8,11 @@ type Fiber = { memoizedProps: { maxFontSizeMultiplier?: number } | null; return:
 /** react-native-web drops `maxFontSizeMultiplier`, so it is read from the element's React fiber. */
 function getMaxFontScale(element: HTMLElement): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-  for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
+  for (let fiber = fiberEntry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
     const maxFontScale = fiber.memoizedProps?.maxFontSizeMultiplier;
-    if (maxFontScale) return maxFontScale;
+    if (maxFontScale) {
+      return maxFontScale;
+    }
   }
   return Infinity;
 }
@@ -21,7 +23,9 @@ function scaleText(element: HTMLElement, fontScale: number): void {
   element.style.removeProperty('line-height');
   const { fontSize, lineHeight } = getComputedStyle(element);
   element.style.fontSize = `calc(${fontSize} * ${scale})`;
-  if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  if (lineHeight !== 'normal') {
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
 }
 
 /** Simulates a phone's font size setting, which react-native-web fixes at 1. */
@@ -34,7 +38,11 @@ export function applyFontScale(fontScale: number): void {
   const scaledClassNames = new WeakMap<HTMLElement, string>();
   const observer = new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
-      if (scaledClassNames.get(element) !== element.className) {
+      // A sheet measures an inert clone of its content, whose text is already scaled.
+      if (
+        scaledClassNames.get(element) !== element.className &&
+        !element.closest('[data-truesheet-measure]')
+      ) {
         scaledClassNames.set(element, element.className);
         scaleText(element, fontScale);
       }

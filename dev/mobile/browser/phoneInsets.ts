@@ -1,5 +1,5 @@
 // A page cannot set env(safe-area-inset-*), so these rules adjust the inline styles that use it:
-// the hidden element whose padding react-native-safe-area-context reads, and the sheet's padding.
+// the hidden element whose padding react-native-safe-area-context reads, and a sheet's height.
 const PHONE_INSETS_CSS = `
   :root { --top-inset: 47px; --bottom-inset: 34px; }
 
@@ -11,10 +11,7 @@ const PHONE_INSETS_CSS = `
     padding: var(--top-inset) 0 var(--bottom-inset) !important;
   }
 
-  [role='dialog'][style*='safe-area-inset-bottom'] {
-    padding-bottom: var(--bottom-inset) !important;
-  }
-
+  [role='dialog'][style*='safe-area-inset-bottom'] [data-truesheet-measure],
   [role='dialog'] [style*='safe-area-inset-bottom'] {
     border-bottom: var(--bottom-inset) solid transparent !important;
   }
