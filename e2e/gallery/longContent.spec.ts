@@ -8,12 +8,12 @@ import {
   LONGEST_SET_NAME,
 } from './support/backupFiles';
 import { test } from './support/turnGallery';
-import { completeSingleWorkout, rollDice } from './support/workoutSteps';
+import { completeExercises, completeSingleWorkout, rollDice } from './support/workoutSteps';
 
 test.beforeEach(({ openApp }) => openApp());
 
 test('40-character set name', async ({ page, captureState, captureTurn }) => {
-  const set = buildSet(LONGEST_SET_NAME, ['downward-dog-to-cobra', 'side-leg-raise', 'cat-cow']);
+  const set = buildSet(LONGEST_SET_NAME, ['side-leg-raise', 'downward-dog-to-cobra', 'cat-cow']);
   await restoreBackup(page, buildBackupFile({ sets: [set] }));
   await openSetTab(page, 'Mine');
   await captureState('long-name-card', LONGEST_SET_NAME);
@@ -23,7 +23,8 @@ test('40-character set name', async ({ page, captureState, captureTurn }) => {
   await captureState('long-name-editor', '40/40');
   await pressButtons(page, 'Close');
   await rollDice(page, 'Start');
-  await captureTurn('long-name-roll', '1/3');
+  await completeExercises(page, 1);
+  await captureTurn('long-name-roll', '2/3');
 });
 
 test('six-digit totals', async ({ page, captureState }) => {

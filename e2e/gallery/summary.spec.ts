@@ -46,11 +46,12 @@ test('several trophies', async ({ page, captureState }) => {
   await captureState('summary-several-trophies', 'Five minutes in one go.');
 });
 
-test('abandoned workout', async ({ page, captureState }) => {
+test('abandoned workout', async ({ page, openApp, captureState }) => {
   await rollDice(page, 'Endless');
   await completeExercises(page, 2);
+  await page.goto('about:blank');
   await advanceClock(page, 3 * 3600);
-  await page.reload();
+  await openApp();
   await captureState('summary-saved-workout', 'We saved your last workout');
 });
 

@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 
 /** The URL parameters that `dev/mobile/browser/scenario.ts` defines. */
 export type ScenarioParameters = Record<string, string>;

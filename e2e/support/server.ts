@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { test as base } from '@playwright/test';
 
-import { startDisposableServer, type DisposableServer } from '../../dev/server/disposableServer';
+import { type DisposableServer, startDisposableServer } from '../../dev/server/disposableServer';
 import { runPython } from '../../dev/server/python';
 import { fixturePack } from '../../dev/stub-api/fixtures';
 import { MEDIA_DIRECTORY } from './catalog';

@@ -6,7 +6,9 @@ import { getButton } from './locators';
 export async function finishWorkout(page: Page): Promise<void> {
   const homeButton = getButton(page, 'Home');
   await expect(async () => {
-    if (await homeButton.isHidden()) await getButton(page, 'Finish').click({ timeout: 5000 });
+    if (await homeButton.isHidden()) {
+      await getButton(page, 'Finish').click({ timeout: 5000 });
+    }
     await expect(homeButton).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 30_000 });
 }

@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { getHeading, getText } from '../support/locators';
 import { pressButtons } from '../support/navigation';

@@ -13,7 +13,8 @@ async function openFixtureExercise(page: Page): Promise<void> {
 
 async function expectClipToPlay(page: Page): Promise<void> {
   const video = page.getByRole('img', { name: 'Demo of Suitcase squat' }).locator('video');
-  const getCurrentTime = () => video.evaluate((element: HTMLVideoElement) => element.currentTime);
+  const getCurrentTime = (): Promise<number> =>
+    video.evaluate((element: HTMLVideoElement) => element.currentTime);
   const initialTime = await getCurrentTime();
   // The clip loops, so a later time can be smaller.
   await expect.poll(getCurrentTime).not.toBe(initialTime);

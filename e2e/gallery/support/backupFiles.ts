@@ -38,8 +38,11 @@ export function buildSet(name: string, exerciseIds: string[]): Backup['sets'][nu
 /** Builds one workout of `repCount` reps for each of the `dayCount` days before `START_TIME`. */
 export function buildDailyWorkouts(dayCount: number, repCount: number): Backup['workouts'] {
   const exercises = freeExercises.filter(exercise => exercise.kind === 'reps');
-  return Array.from({ length: dayCount }, (_, index) => {
-    const { id, name, category, kind } = exercises[index % exercises.length]!;
+  const repeatedExercises = Array.from(
+    { length: Math.ceil(dayCount / exercises.length) },
+    () => exercises,
+  ).flat();
+  return repeatedExercises.slice(0, dayCount).map(({ id, name, category, kind }, index) => {
     const endedAt = START_TIME - (index + 1) * MS_PER_DAY;
     const durationSec = repCount * 3;
     return {

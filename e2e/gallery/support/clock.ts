@@ -8,7 +8,7 @@ const MAX_TIMEOUT_MS = 3000;
 
 /** Runs in the page. A timeout with a delay above `maxDelayMs` never fires. */
 export function dropLongTimeouts(maxDelayMs: number): void {
-  const scheduleTimeout = window.setTimeout;
+  const scheduleTimeout = window.setTimeout.bind(window);
   Object.assign(window, {
     setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]): number =>
       delayMs > maxDelayMs ? 0 : scheduleTimeout(handler, delayMs, ...args),

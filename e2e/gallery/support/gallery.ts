@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as base, expect, type Locator } from '@playwright/test';
+import { expect, type Locator, test as base } from '@playwright/test';
 
 import { getText } from '../../support/locators';
 import { openPreview, type ScenarioParameters } from '../../support/preview';

@@ -5,8 +5,12 @@ function listOverflows(): string[] {
   const tolerance = 1;
   return [...document.querySelectorAll<HTMLElement>('body *')].flatMap(element => {
     const { offsetParent, offsetLeft, offsetWidth, textContent } = element;
-    if (!offsetParent || getComputedStyle(element).position === 'absolute') return [];
-    if (getComputedStyle(offsetParent).overflowX === 'auto') return [];
+    if (!offsetParent || getComputedStyle(element).position === 'absolute') {
+      return [];
+    }
+    if (getComputedStyle(offsetParent).overflowX === 'auto') {
+      return [];
+    }
     const overflow = Math.max(-offsetLeft, offsetLeft + offsetWidth - offsetParent.clientWidth);
     return overflow > tolerance ? [`horizontal overflow of ${overflow}: "${textContent}"`] : [];
   });
@@ -18,12 +22,16 @@ function listBrokenWords(): string[] {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-    if (!node.parentElement?.checkVisibility()) continue;
+    if (!node.parentElement?.checkVisibility()) {
+      continue;
+    }
     for (const { 0: word, index } of String(node.textContent).matchAll(/[\p{L}\d,]+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
-      if (lineTops.size > 1) violations.push(`line break inside the word "${word}"`);
+      if (lineTops.size > 1) {
+        violations.push(`line break inside the word "${word}"`);
+      }
     }
   }
   return violations;

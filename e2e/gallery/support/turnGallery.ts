@@ -12,7 +12,9 @@ export const test = base.extend<TurnFixtures>({
   captureTurn: ({ page, fontScale, captureState }, provide) =>
     provide(async (stateName, expected) => {
       await captureState(stateName, expected);
-      if (fontScale !== 1) return;
+      if (fontScale !== 1) {
+        return;
+      }
       const name = page.getByRole('heading').last();
       const amount = page.getByRole('timer').or(getLabelledElement(page, /^\d+ reps?$/));
       for (const element of [name, amount, getButton(page, /^Done/)]) {
