@@ -38,7 +38,7 @@ test('offline', async ({ page, openApp, captureState }) => {
   await pressButtons(page, 'Sets', 'New set', 'Add exercises');
   await captureState('search-offline', 'Arm circles');
   await pressButtons(page, 'About Arm circles');
-  await captureState('library-detail-offline', "The demo plays once you're online");
+  await captureState('library-detail-offline', "The demo can't load right now");
 });
 
 test('library', async ({ page, openApp, captureState }) => {

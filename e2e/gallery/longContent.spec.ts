@@ -32,7 +32,7 @@ test('six-digit totals', async ({ page, captureState }) => {
   await completeSingleWorkout(page);
   await captureState('long-history-summary', 'Today is an active day. That makes 401.');
   await pressButtons(page, 'Home');
-  await captureState('home-all-milestones', 'all milestones');
+  await captureState('home-all-milestones', 'days in total');
   await pressButtons(page, /^Level \d+/);
   await captureState('long-history-progress', /^136,\d{3} XP in total$/);
   await pressButtons(page, 'Back', 'Stats');

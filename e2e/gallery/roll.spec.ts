@@ -79,5 +79,5 @@ test('text-only card', async ({ page, openApp, captureTurn }) => {
   await abortRequests(page, MEDIA_URL);
   await openApp(buildRollScenario('Push-up', 3));
   await rollDice(page, 'Tap to roll');
-  await captureTurn('roll-media-text-only', "The demo plays once you're online");
+  await captureTurn('roll-media-text-only', "The demo can't load right now");
 });

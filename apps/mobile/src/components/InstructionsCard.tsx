@@ -21,7 +21,7 @@ export function InstructionsCard({ exercise, isCompact }: InstructionsCardProps)
         {exercise.instructions}
       </Text>
       <Text variant="caption" color="muted" className="text-center">
-        {t('roll.demoOffline')}
+        {t('roll.demoUnavailable')}
       </Text>
     </Card>
   );

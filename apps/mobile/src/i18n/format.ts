@@ -4,9 +4,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 import {
   countDaysBetween,
-  DAYS_PER_WEEK,
   type DayKey,
   type DayRange,
+  DAYS_PER_WEEK,
   type TimeOfDay,
 } from '@/domain/calendar';
 import type { AmountRange } from '@/domain/dice/amount';

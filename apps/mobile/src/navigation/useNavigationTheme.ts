@@ -11,7 +11,7 @@ export function useNavigationTheme(): Theme {
       background: useColor('background'),
       card: useColor('surface'),
       text: useColor('foreground'),
-      border: useColor('border'),
+      border: useColor('separator'),
       notification: useColor('accent'),
     },
   };

@@ -144,7 +144,7 @@ describe('offline, with a clip that was never viewed', () => {
 
   it('shows the text-only card', () => {
     expect(screen.getByText('Stand tall. Sit back and down.')).toBeOnTheScreen();
-    expect(screen.getByText("The demo plays once you're online")).toBeOnTheScreen();
+    expect(screen.getByText("The demo can't load right now")).toBeOnTheScreen();
   });
 
   it('still logs the exercise', async () => {

@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category } from '@pipstep/catalog';
 
-import { shiftDayKey, type DayKey, type DayRange } from '@/domain/calendar';
+import { type DayKey, type DayRange, shiftDayKey } from '@/domain/calendar';
 
 import type { CategoryXp } from './xp';
 

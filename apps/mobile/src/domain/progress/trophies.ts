@@ -102,6 +102,11 @@ export function hasVisibleProgress({ id, target }: TrophyStatus): boolean {
   return target > 1 && id !== 'comeback';
 }
 
+/** Coarse, so that trophies with similar progress keep their display order, easiest first. */
+function countCompletedQuarters({ value, target }: TrophyStatus): number {
+  return Math.floor((4 * value) / target);
+}
+
 /** Selects the latest unlocks and the locked trophies closest to their target, half of each. */
 export function selectFeaturedTrophies(trophies: TrophyStatus[]): TrophyStatus[] {
   const latestUnlocked = trophies
@@ -109,7 +114,7 @@ export function selectFeaturedTrophies(trophies: TrophyStatus[]): TrophyStatus[]
     .sort((left, right) => Number(right.unlockedAt) - Number(left.unlockedAt));
   const closestLocked = trophies
     .filter(trophy => trophy.unlockedAt === null && trophy.id !== 'comeback')
-    .sort((left, right) => right.value / right.target - left.value / left.target);
+    .sort((left, right) => countCompletedQuarters(right) - countCompletedQuarters(left));
   const lockedCount = Math.min(closestLocked.length, FEATURED_TROPHY_COUNT / 2);
   const featuredUnlocks = latestUnlocked.slice(0, FEATURED_TROPHY_COUNT - lockedCount);
   return [...featuredUnlocks, ...closestLocked].slice(0, FEATURED_TROPHY_COUNT);

@@ -11,7 +11,7 @@ export const home = {
   weekDays_one: 'active day this week',
   weekDays_other: 'active days this week',
   nextMilestone: 'next milestone',
-  allMilestones: 'all milestones',
+  allMilestones: 'days in total',
   openProgress: 'Opens Progress',
   newPacks_one: 'A new pack has arrived',
   newPacks_other: 'New packs have arrived',

@@ -16,7 +16,7 @@ export const roll = {
   demo: 'Demo of {{name}}',
   picture: 'Picture of {{name}}',
   demoLoading: 'Loading the demo',
-  demoOffline: "The demo plays once you're online",
+  demoUnavailable: "The demo can't load right now",
   spoken: {
     reps_one: '{{name}}, {{count}} rep',
     reps_other: '{{name}}, {{count}} reps',

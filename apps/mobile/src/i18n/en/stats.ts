@@ -18,6 +18,6 @@ export const stats = {
     delete: 'Delete workout',
     deleteTitle: 'Delete this workout?',
     deleteMessage:
-      'It leaves your totals, charts and active days. Your XP, level, archetype, trophies and milestones stay.',
+      'It will no longer count in your totals, charts and active days. Your XP, level, archetype, trophies and milestones stay.',
   },
 } as const;

@@ -32,11 +32,11 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const purchaseFooter = (
     <>
       <PurchaseNotice status={status} />
-      {displayPrice || isLoadingProduct ? (
+      {displayPrice || isLoadingProduct || status === 'unavailable' ? (
         <Button
           label={displayPrice ? t('paywall.buyFor', { price: displayPrice }) : t('paywall.buy')}
           isLoading={isLoadingProduct || pendingRequest === 'buy'}
-          isDisabled={pendingRequest === 'restore'}
+          isDisabled={pendingRequest === 'restore' || status === 'unavailable'}
           onPress={() => sendRequest('buy')}
         />
       ) : (

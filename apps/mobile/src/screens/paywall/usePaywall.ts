@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import {
   buyPremium,
   fetchPremiumProduct,
-  restorePremium,
   type PurchaseStatus,
+  restorePremium,
 } from '@/application/premium/purchases';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
