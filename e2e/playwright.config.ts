@@ -42,6 +42,7 @@ export default defineConfig<GalleryOptions>({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'benchmark', testDir: 'benchmark' },
     { name: 'gallery-regular', testDir: 'gallery', use: { variantName: '390x844' } },
     {
       name: 'gallery-small',

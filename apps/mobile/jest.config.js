@@ -19,6 +19,10 @@ const UNTRANSPILED_PACKAGES = [
   'pure-rand',
 ];
 
+const COMPILED_DIRECTORIES = ['apps/mobile/src', 'packages/ui/src'].map(directory =>
+  path.join(REPOSITORY_ROOT, directory),
+);
+
 const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 const sharedConfig = {
@@ -43,7 +47,18 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': babelTransform },
+    transform: {
+      '\\.mjs$': babelTransform,
+      // The preset's transform, with the React Compiler that Metro applies to the app's source.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'jest', platform },
+          overrides: [{ include: COMPILED_DIRECTORIES, plugins: ['babel-plugin-react-compiler'] }],
+        },
+      ],
+    },
     setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/setup.ts'],
   };
 }

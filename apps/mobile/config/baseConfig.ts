@@ -34,6 +34,7 @@ export function createBaseConfig({ applicationId, imageDirectory }: BaseConfigOp
     slug: 'pipstep',
     version,
     platforms: ['ios', 'android'],
+    experiments: { reactCompiler: true },
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     primaryColor: NATIVE_COLORS.brand,

@@ -1,4 +1,4 @@
-import { withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
+import { type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
 
 const IMPORT_STATEMENT = 'import FirebaseCore';
 const CONFIGURE_CALL = 'FirebaseApp.configure()';
@@ -6,7 +6,9 @@ const LAUNCH_RETURN_STATEMENT =
   'return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
 
 export function insertConfigureCall(source: string): string {
-  if (source.includes(CONFIGURE_CALL)) return source;
+  if (source.includes(CONFIGURE_CALL)) {
+    return source;
+  }
   if (!source.includes(LAUNCH_RETURN_STATEMENT)) {
     throw new Error(`AppDelegate.swift does not contain "${LAUNCH_RETURN_STATEMENT}"`);
   }

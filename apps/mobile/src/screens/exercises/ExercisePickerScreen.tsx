@@ -1,5 +1,5 @@
 import { Button, Notice } from '@pipstep/ui';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/BackHeader';

@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { CatalogExercise } from '@/domain/exercises/catalog';
 import {
@@ -28,7 +28,9 @@ export function useExerciseSearch(): ExerciseSearch {
   const [inputText, setInputText] = useState('');
   const [query, setQuery] = useState(EMPTY_SEARCH_QUERY);
   const index = useMemo(() => buildSearchIndex(exercises), [exercises]);
-  const results = useMemo(() => searchExercises(index, query), [index, query]);
+  // A chip responds at once, and its results follow in an interruptible render.
+  const deferredQuery = useDeferredValue(query);
+  const results = useMemo(() => searchExercises(index, deferredQuery), [index, deferredQuery]);
   const applyText = useMemo(
     () => debounce((text: string) => setQuery(current => ({ ...current, text })), DEBOUNCE_MS),
     [],

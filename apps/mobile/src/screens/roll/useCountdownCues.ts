@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playCue } from '@/application/workout/cues';
-import { listCountdownCues, type CountdownCue } from '@/domain/workout/countdownCues';
+import { type CountdownCue, listCountdownCues } from '@/domain/workout/countdownCues';
 import type { Turn } from '@/domain/workout/types';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSetting } from '@/hooks/useAppStore';

@@ -3,7 +3,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -17,7 +17,7 @@ import type { SetTabRoutes } from '@/navigation/routes';
 import { SetCard } from './components/SetCard';
 import { SetLimitDialog } from './components/SetLimitDialog';
 
-const INITIAL_CARD_COUNT = 5;
+const INITIAL_CARD_COUNT = 4;
 
 export function SetListScreen({ route }: BottomTabScreenProps<SetTabRoutes>): ReactElement {
   const { t } = useTranslation();

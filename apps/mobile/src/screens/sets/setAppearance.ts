@@ -25,7 +25,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import WashingMachine from 'lucide-react-native/icons/washing-machine';
 import Zap from 'lucide-react-native/icons/zap';
 
-import { MODE_APPEARANCE, type Appearance } from '@/components/appearance';
+import { type Appearance, MODE_APPEARANCE } from '@/components/appearance';
 import type { WorkoutSet } from '@/domain/sets/workoutSet';
 
 const APPEARANCE_BY_ICON_NAME: Record<SetIconName, Appearance> = {

@@ -1,4 +1,4 @@
-import { isPlayable, resolveExercises, type CatalogExercise } from '@/domain/exercises/catalog';
+import { type CatalogExercise, isPlayable, resolveExercises } from '@/domain/exercises/catalog';
 import { estimateMinutes } from '@/domain/sets/estimateMinutes';
 import { isSetLocked, type WorkoutSet } from '@/domain/sets/workoutSet';
 import { useAppStore, useSetting } from '@/hooks/useAppStore';

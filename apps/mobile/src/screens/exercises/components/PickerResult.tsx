@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { CheckCircle } from '@/components/CheckCircle';
 import { ExerciseRow } from '@/components/ExerciseRow';
-import { isPlayable, type CatalogExercise } from '@/domain/exercises/catalog';
+import { type CatalogExercise, isPlayable } from '@/domain/exercises/catalog';
 import { formatExerciseDetails } from '@/i18n/format';
 
 type PickerResultProps = {

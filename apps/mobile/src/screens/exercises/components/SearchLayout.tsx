@@ -10,7 +10,8 @@ import { useExerciseSearch } from '../useExerciseSearch';
 import { SearchControls } from './SearchControls';
 
 /** In screen heights. It also limits how many thumbnails download ahead of the scroll position. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
+const INITIAL_RESULT_COUNT = 7;
 
 type SearchLayoutProps = {
   header: ReactNode;
@@ -38,6 +39,7 @@ export function SearchLayout({ header, footer, renderResult }: SearchLayoutProps
         <FlatList
           {...scrollProps}
           data={search.results}
+          initialNumToRender={INITIAL_RESULT_COUNT}
           windowSize={RENDER_WINDOW_SIZE}
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => renderResult(item)}

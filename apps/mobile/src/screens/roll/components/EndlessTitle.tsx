@@ -1,6 +1,6 @@
 import { Icon, PressableScale, Text } from '@pipstep/ui';
 import Target from 'lucide-react-native/icons/target';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -13,9 +13,11 @@ import { TumblingDie } from './TumblingDie';
 
 const CATEGORY_DIE_SIZE = 116;
 const AMOUNT_DIE_SIZE = 142;
+const FACE_COUNT = 3;
 
-function moveToEnd<Item>(items: readonly Item[], lastItem: Item): Item[] {
-  return [...items.filter(item => item !== lastItem), lastItem];
+/** Selects the faces that a die shows in turn, ending with `result`. */
+function selectFaces<Face>(faces: readonly Face[], result: Face): Face[] {
+  return [...faces.filter(face => face !== result), result].slice(-FACE_COUNT);
 }
 
 type RollingDiceProps = {
@@ -24,7 +26,7 @@ type RollingDiceProps = {
 
 export function RollingDice({ turn }: RollingDiceProps): ReactElement {
   const { t } = useTranslation();
-  const categoryFaces = moveToEnd(CATEGORIES, turn.exercise.category).map(category => (
+  const categoryFaces = selectFaces(CATEGORIES, turn.exercise.category).map(category => (
     <Die
       key={category}
       color="white"
@@ -33,7 +35,7 @@ export function RollingDice({ turn }: RollingDiceProps): ReactElement {
       rotation={-12}
     />
   ));
-  const amountFaces = moveToEnd(ROLLS, turn.roll).map(roll => (
+  const amountFaces = selectFaces(ROLLS, turn.roll).map(roll => (
     <Die key={roll} pipCount={roll} size={AMOUNT_DIE_SIZE} rotation={10} />
   ));
 

@@ -1,7 +1,7 @@
 import { Card, Dialog, IconTile, ListRow, TextField, useToast } from '@pipstep/ui';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { eraseAllData } from '@/application/settings/eraseAllData';

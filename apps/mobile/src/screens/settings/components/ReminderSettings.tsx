@@ -1,7 +1,7 @@
 import { Button, Card, IconTile, Notice, SwitchRow } from '@pipstep/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {

@@ -3,7 +3,7 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Speech from 'lucide-react-native/icons/speech';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
