@@ -20,7 +20,10 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Launches the whole app on the storage and fake services of `context`. */
+/**
+ * Launches the whole app on the database and fake services of `context`. The app has its own store,
+ * so assert on the screen, the database or the services, and not on `context.store`.
+ */
 export async function renderApp({ services }: TestContext): Promise<void> {
   await render(<App services={services} />);
   await advanceTime(SETTLE_DURATION_MS);

@@ -33,7 +33,7 @@ jest.mock('expo-font', () => ({ useFonts: jest.fn(() => [true, null]) }));
 
 jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').Image }));
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => jest.requireActual('./mocks/expoKeepAwake'));
 
 jest.mock('@react-native-community/datetimepicker', () =>
   jest.requireActual('./mocks/dateTimePicker'),

@@ -20,13 +20,17 @@ export function createFakeApiClient(): FakeApiClient {
 
     fetchPacks: async since => {
       api.requestedSinceValues.push(since);
-      if (api.isOffline) throw new Error('fetchPacks failed: isOffline is true');
+      if (api.isOffline) {
+        throw new Error('fetchPacks failed: isOffline is true');
+      }
       const packs = api.packs.filter(pack => pack.version > since);
       return { packs, nextSince: Math.max(since, ...packs.map(pack => pack.version)) };
     },
 
     sendFeedback: async feedback => {
-      if (api.isOffline) throw new Error('sendFeedback failed: isOffline is true');
+      if (api.isOffline) {
+        throw new Error('sendFeedback failed: isOffline is true');
+      }
       api.sentFeedback.push(feedback);
     },
   };

@@ -17,13 +17,17 @@ function joinUri(segments: (string | { uri: string })[]): string {
 
 export function writeFile(uri: string, content: string): void {
   const directoryUri = uri.slice(0, uri.lastIndexOf('/'));
-  if (!new Directory(directoryUri).exists) throw new Error(`${directoryUri} does not exist`);
+  if (!new Directory(directoryUri).exists) {
+    throw new Error(`${directoryUri} does not exist`);
+  }
   fileContents.set(uri, content);
 }
 
 function readFile(uri: string): string {
   const content = fileContents.get(uri);
-  if (content === undefined) throw new Error(`${uri} does not exist`);
+  if (content === undefined) {
+    throw new Error(`${uri} does not exist`);
+  }
   return content;
 }
 
@@ -45,7 +49,9 @@ export class Directory {
   delete(): void {
     for (const collection of [directoryUris, fileContents]) {
       for (const uri of collection.keys()) {
-        if (this.containsUri(uri)) collection.delete(uri);
+        if (this.containsUri(uri)) {
+          collection.delete(uri);
+        }
       }
     }
   }
@@ -81,13 +87,17 @@ export class File {
   }
 
   moveSync(destination: File): void {
-    if (destination.exists) throw new Error(`${destination.uri} already exists`);
+    if (destination.exists) {
+      throw new Error(`${destination.uri} already exists`);
+    }
     writeFile(destination.uri, readFile(this.uri));
     this.delete();
     this.uri = destination.uri;
   }
 
   delete(): void {
-    if (!fileContents.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
+    if (!fileContents.delete(this.uri)) {
+      throw new Error(`${this.uri} does not exist`);
+    }
   }
 }

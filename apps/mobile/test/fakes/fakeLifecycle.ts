@@ -18,7 +18,9 @@ export function createFakeLifecycle(): FakeLifecycle {
       };
     },
     setState: state => {
-      if (state === currentState) return;
+      if (state === currentState) {
+        return;
+      }
       currentState = state;
       [...listeners].forEach(listener => listener(state));
     },

@@ -4,6 +4,8 @@ export type FakeMediaCache = MediaCache & {
   /** URIs of the form `file:///media/<mediaId>.mp4` or `.webp`. */
   cachedUris: Set<string>;
   isOffline: boolean;
+  /** The duration of each download. */
+  delayMs: number;
 };
 
 function getUri(mediaId: string, kind: MediaKind): string {
@@ -14,6 +16,7 @@ export function createFakeMediaCache(): FakeMediaCache {
   const mediaCache: FakeMediaCache = {
     cachedUris: new Set(),
     isOffline: false,
+    delayMs: 0,
 
     getCachedUri: (mediaId, kind) => {
       const uri = getUri(mediaId, kind);
@@ -21,8 +24,15 @@ export function createFakeMediaCache(): FakeMediaCache {
     },
 
     downloadFile: async (mediaId, kind, signal) => {
-      if (mediaCache.isOffline) throw new Error('downloadFile failed: isOffline is true');
-      if (signal?.aborted) throw new Error('downloadFile failed: signal is aborted');
+      if (mediaCache.delayMs > 0) {
+        await new Promise<void>(resolve => setTimeout(resolve, mediaCache.delayMs));
+      }
+      if (mediaCache.isOffline) {
+        throw new Error('downloadFile failed: isOffline is true');
+      }
+      if (signal?.aborted) {
+        throw new Error('downloadFile failed: signal is aborted');
+      }
       const uri = getUri(mediaId, kind);
       mediaCache.cachedUris.add(uri);
       return uri;

@@ -1,5 +1,6 @@
-import type { VideoPlayerStatus, VideoSource } from 'expo-video';
 import { EventEmitter } from 'node:events';
+
+import type { VideoPlayerStatus, VideoSource } from 'expo-video';
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
