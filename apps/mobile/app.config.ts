@@ -11,7 +11,9 @@ import { assertReleaseApiUrl } from './config/releaseApiUrl';
 
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // The Expo CLI sets NODE_ENV to production whenever it builds a release bundle.
-  if (process.env.NODE_ENV === 'production') assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  if (process.env.NODE_ENV === 'production') {
+    assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  }
 
   const config = skipDevClientPlugin(
     createBaseConfig({ applicationId: 'app.pipstep', imageDirectory: './assets/images' }),

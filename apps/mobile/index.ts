@@ -9,7 +9,9 @@ import { createDeviceServices } from '@/services/createDeviceServices';
 const crashReporter = createCrashlyticsReporter();
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the bundle was built');
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL was not set when the bundle was built');
+}
 
 const services = createDeviceServices({ apiUrl, billing: unavailableBilling, crashReporter });
 

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { createElement, use, type ReactElement } from 'react';
+import { createElement, type ReactElement, use } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';

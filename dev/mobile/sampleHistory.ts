@@ -7,7 +7,7 @@ import { readTotals } from '@/application/history/readStatistics';
 import { launchApp } from '@/application/launchApp';
 import { saveUserSet } from '@/application/sets/userSets';
 import { finishActiveWorkout } from '@/application/workout/endWorkout';
-import { startWorkout, type StartRequest } from '@/application/workout/startWorkout';
+import { type StartRequest, startWorkout } from '@/application/workout/startWorkout';
 import { performWorkoutAction } from '@/application/workout/updateWorkout';
 import { drawIndex, drawItem, type GetUint32 } from '@/domain/dice/random';
 import type { Services } from '@/services/services';

@@ -47,7 +47,9 @@ export async function startApi(
   const log = createInterface({ input: child.stderr });
   await waitUntilListening(log);
   log.on('line', line => {
-    if (isWarningOrError(line)) console.error(`API: ${line}`);
+    if (isWarningOrError(line)) {
+      console.error(`API: ${line}`);
+    }
   });
 
   async function close(): Promise<void> {
@@ -61,7 +63,9 @@ export async function startApi(
 async function waitUntilListening(log: Interface): Promise<void> {
   const lines: string[] = [];
   for await (const [line] of on(log, 'line', { close: ['close'] }) as AsyncIterable<[string]>) {
-    if (line.includes('Uvicorn running on')) return;
+    if (line.includes('Uvicorn running on')) {
+      return;
+    }
     lines.push(line);
   }
   throw new Error(`The API exited during startup: ${lines.filter(isWarningOrError).join('\n')}`);

@@ -2,7 +2,7 @@ import { copyFile, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { SAMPLE_CLIP_PATH, SAMPLE_THUMBNAIL_PATH, type Pack } from '../stub-api/fixtures';
+import { type Pack, SAMPLE_CLIP_PATH, SAMPLE_THUMBNAIL_PATH } from '../stub-api/fixtures';
 import { REPOSITORY_DIRECTORY, runPython } from './python';
 
 const CATALOG_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'packages/catalog');

@@ -28,7 +28,9 @@ async function runCreateCommand(command: string, databaseUrl: string): Promise<s
   try {
     return await runPython([SCRIPT_PATH, command], { DATABASE_URL: databaseUrl });
   } catch (error) {
-    if (error instanceof MissingPackagesError) throw error;
+    if (error instanceof MissingPackagesError) {
+      throw error;
+    }
     const advice = 'Start PostgreSQL, or set DATABASE_URL to a login that may create databases';
     throw new Error(`${advice} (${(error as Error).message}).`, { cause: error });
   }

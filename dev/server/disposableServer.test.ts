@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { fixturePack, SAMPLE_CLIP_PATH } from '../stub-api';
 import { publishWithSampleMedia } from './commands';
-import { startDisposableServer, type DisposableServer } from './disposableServer';
+import { type DisposableServer, startDisposableServer } from './disposableServer';
 
 let server: DisposableServer;
 
@@ -16,7 +16,9 @@ afterAll(() => server.close());
 
 async function waitForMail() {
   const signal = AbortSignal.timeout(60_000);
-  while (server.receivedMail.length === 0) await setTimeout(50, undefined, { signal });
+  while (server.receivedMail.length === 0) {
+    await setTimeout(50, undefined, { signal });
+  }
 }
 
 it('lists the fixture pack exactly as the stub API does', async () => {

@@ -2,10 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { startApi, type Api, type ApiOptions } from './api';
+import { type Api, type ApiOptions, startApi } from './api';
 import { migrateDatabase, type Storage } from './commands';
 import { createDisposableDatabase, dropDisposableDatabase } from './database';
-import { startSmtpServer, type Mail } from './smtp';
+import { type Mail, startSmtpServer } from './smtp';
 
 export type DisposableServer = Api & { storage: Storage; receivedMail: Mail[] };
 

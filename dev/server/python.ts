@@ -13,7 +13,9 @@ export class MissingPackagesError extends Error {
 
 export function getPythonPath(): string {
   const pythonPath = path.join(SERVER_DIRECTORY, '.venv/bin/python');
-  if (!existsSync(pythonPath)) throw new MissingPackagesError();
+  if (!existsSync(pythonPath)) {
+    throw new MissingPackagesError();
+  }
   return pythonPath;
 }
 
@@ -22,9 +24,13 @@ export function runPython(args: string[], environment: Record<string, string>): 
   const env = { ...process.env, PYTHONPATH: SERVER_DIRECTORY, ...environment };
   return new Promise((resolve, reject) => {
     execFile(getPythonPath(), args, { cwd: SERVER_DIRECTORY, env }, (error, stdout, stderr) => {
-      if (!error) resolve(stdout.trim());
-      else if (stderr.includes('ModuleNotFoundError')) reject(new MissingPackagesError());
-      else reject(new Error(stderr.trim() || error.message));
+      if (!error) {
+        resolve(stdout.trim());
+      } else if (stderr.includes('ModuleNotFoundError')) {
+        reject(new MissingPackagesError());
+      } else {
+        reject(new Error(stderr.trim() || error.message));
+      }
     });
   });
 }

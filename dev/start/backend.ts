@@ -5,7 +5,7 @@ import { startApi } from '../server/api';
 import { migrateDatabase, publishCatalog } from '../server/commands';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../server/database';
 import { REPOSITORY_DIRECTORY } from '../server/python';
-import { startSmtpServer, type Mail } from '../server/smtp';
+import { type Mail, startSmtpServer } from '../server/smtp';
 
 const MEDIA_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.artifacts/server-media');
 

@@ -31,13 +31,19 @@ async function runExpo(port: number, stopSignal: AbortSignal): Promise<number> {
 async function main(): Promise<void> {
   const ports = { apiPort: readPort('API_PORT', 8000), expoPort: readPort('EXPO_PORT', 8081) };
   const stop = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => stop.abort());
+  }
 
   await using resources = new AsyncDisposableStack();
   await startBackend(ports, resources).catch((error: Error) => {
-    if (!stop.signal.aborted) console.warn(`Starting the app without the API. ${error.message}`);
+    if (!stop.signal.aborted) {
+      console.warn(`Starting the app without the API. ${error.message}`);
+    }
   });
-  if (!stop.signal.aborted) process.exitCode = await runExpo(ports.expoPort, stop.signal);
+  if (!stop.signal.aborted) {
+    process.exitCode = await runExpo(ports.expoPort, stop.signal);
+  }
 }
 
 main().catch((error: Error) => {

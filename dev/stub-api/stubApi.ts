@@ -7,7 +7,7 @@ import cors from 'cors';
 import express, { type Express, type RequestHandler, type Response } from 'express';
 
 import type { components } from '../../apps/mobile/src/services/api/schema.generated';
-import { fixturePack, SAMPLE_CLIP_PATH, SAMPLE_THUMBNAIL_PATH, type Pack } from './fixtures';
+import { fixturePack, type Pack, SAMPLE_CLIP_PATH, SAMPLE_THUMBNAIL_PATH } from './fixtures';
 
 type Feedback = components['schemas']['Feedback'];
 
@@ -98,11 +98,16 @@ function createFaultMiddleware(state: StubState): RequestHandler {
   return (_request, response, next) => {
     const { delayMs, hasServerError } = state.faults;
     function sendResponse(): void {
-      if (hasServerError) response.sendStatus(500);
-      else next();
+      if (hasServerError) {
+        response.sendStatus(500);
+      } else {
+        next();
+      }
     }
     // No timer without a delay, so that the stub also answers under Jest's fake timers.
-    if (delayMs === 0) return sendResponse();
+    if (delayMs === 0) {
+      return sendResponse();
+    }
     const timer = setTimeout(sendResponse, delayMs);
     response.on('close', () => clearTimeout(timer));
   };

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { findViolations, readBundleReport, type BundleReport } from './bundleReport';
+import { type BundleReport, findViolations, readBundleReport } from './bundleReport';
 
 const ENTRY = '/apps/mobile/index.ts';
 

@@ -48,7 +48,9 @@ export function findViolations(report: BundleReport): string[] {
     .map(source => `bundle contains ${source}`);
 
   // Guards against a source map format in which no path could match the pattern.
-  if (!sources.includes(ENTRY_SOURCE)) violations.push(`source map lacks ${ENTRY_SOURCE}`);
+  if (!sources.includes(ENTRY_SOURCE)) {
+    violations.push(`source map lacks ${ENTRY_SOURCE}`);
+  }
 
   if (platform === 'android' && bytecodeBytes > MAX_BYTECODE_BYTES) {
     violations.push(`bytecode is ${bytecodeBytes} bytes, above ${MAX_BYTECODE_BYTES}`);

@@ -30,5 +30,9 @@ for (const { platform, bytecodeBytes, totalBytes } of reports) {
 }
 
 const violations = reports.flatMap(findViolations);
-for (const violation of violations) console.error(violation);
-if (violations.length > 0) process.exitCode = 1;
+for (const violation of violations) {
+  console.error(violation);
+}
+if (violations.length > 0) {
+  process.exitCode = 1;
+}

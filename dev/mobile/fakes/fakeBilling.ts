@@ -1,7 +1,7 @@
 import {
-  PREMIUM_PRODUCT_ID,
   type Billing,
   type BillingError,
+  PREMIUM_PRODUCT_ID,
   type Product,
   type ProductsResult,
   type PurchaseResult,
@@ -61,14 +61,18 @@ export function createFakeBilling(
     buy: async productId => {
       await waitForDelay();
       const status = productId === PREMIUM_PRODUCT_ID ? billing.purchaseStatus : 'failed';
-      if (status === 'success') billing.setOwned(true);
+      if (status === 'success') {
+        billing.setOwned(true);
+      }
       return { status };
     },
 
     restore: async () => {
       await waitForDelay();
       const status = billing.restoreStatus ?? (hasPurchase() ? 'success' : 'nothingToRestore');
-      if (status === 'success') billing.setOwned(true);
+      if (status === 'success') {
+        billing.setOwned(true);
+      }
       return { status };
     },
 

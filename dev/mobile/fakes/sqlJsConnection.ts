@@ -41,9 +41,13 @@ export function createSqlJsConnection(
       lastInsertRowId: getLastInsertRowId(),
       getFirstSync: () => firstRow,
       getAllSync: () => {
-        if (firstRow === null) return [];
+        if (firstRow === null) {
+          return [];
+        }
         const rows: Row[] = [firstRow];
-        while (statement.step()) rows.push(readRow());
+        while (statement.step()) {
+          rows.push(readRow());
+        }
         return rows;
       },
     };

@@ -1,5 +1,5 @@
 import { DURATION_MS } from '@pipstep/ui';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,

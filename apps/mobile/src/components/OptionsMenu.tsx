@@ -1,10 +1,10 @@
 import { IconButton } from '@pipstep/ui';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MenuSheet, type MenuItem } from './MenuSheet';
+import { type MenuItem, MenuSheet } from './MenuSheet';
 
 type OptionsMenuProps = {
   title: string;

@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 export function sumOrZero(expression: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(sum(${expression}), 0)`;

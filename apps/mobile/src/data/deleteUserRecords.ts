@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { runTransaction, type Database } from './database';
+import { type Database, runTransaction } from './database';
 import { updateProfile } from './progressQueries';
 import { milestones, trophies } from './schema/progressTables';
 import { userSets } from './schema/setTables';

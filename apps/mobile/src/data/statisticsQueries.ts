@@ -1,4 +1,4 @@
-import { between, count, countDistinct, lt, max, sql, type SQL } from 'drizzle-orm';
+import { between, count, countDistinct, lt, max, type SQL, sql } from 'drizzle-orm';
 
 import type { DayKey, DayRange } from '@/domain/calendar';
 import type { CategoryXp } from '@/domain/progress/xp';

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getDayKey, type DayKey } from '@/domain/calendar';
+import { type DayKey, getDayKey } from '@/domain/calendar';
 import { MS_PER_MINUTE } from '@/domain/time';
 
 import { useAppContext } from './useAppContext';

@@ -2,7 +2,7 @@ import { useToast } from '@pipstep/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { startWorkout, type StartRequest } from '@/application/workout/startWorkout';
+import { type StartRequest, startWorkout } from '@/application/workout/startWorkout';
 import { resumeWorkout } from '@/application/workout/updateWorkout';
 
 import { useOperationRunner } from './useOperationRunner';

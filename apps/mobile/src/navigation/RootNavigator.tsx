@@ -1,7 +1,7 @@
 import {
+  type InitialState,
   NavigationContainer,
   useNavigationContainerRef,
-  type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';

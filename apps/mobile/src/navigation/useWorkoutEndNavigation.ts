@@ -1,4 +1,4 @@
-import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppContext } from '@/hooks/useAppContext';

@@ -1,7 +1,7 @@
 import type { AppContext } from '@/application/appContext';
 import { getProfile, listReachedMilestones, listUnlockedTrophies } from '@/data/progressQueries';
 import { listEndedWorkouts } from '@/data/workoutQueries';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from '@/domain/backup/backupSchema';
+import { type Backup, BACKUP_FORMAT, BACKUP_VERSION } from '@/domain/backup/backupSchema';
 import { getDayKey } from '@/domain/calendar';
 import { preferencesSchema } from '@/domain/preferences';
 

@@ -2,7 +2,7 @@ import type { AppContext } from '@/application/appContext';
 import { awardMilestones } from '@/application/progress/recordWorkout';
 import { switchReminder } from '@/application/settings/reminder';
 import { updateSettings } from '@/application/settings/updateSettings';
-import { runTransaction, type Database } from '@/data/database';
+import { type Database, runTransaction } from '@/data/database';
 import { getProfile, saveMilestone, saveTrophy, updateProfile } from '@/data/progressQueries';
 import { countActiveDays, sumWorkoutXp } from '@/data/statisticsQueries';
 import { listUserSets, upsertUserSet } from '@/data/userSetQueries';
@@ -10,9 +10,9 @@ import { insertEndedWorkouts } from '@/data/workoutQueries';
 import type { Backup } from '@/domain/backup/backupSchema';
 import { mergeSets, type SetMerge } from '@/domain/backup/mergeSets';
 import {
+  type BackupParseResult,
   MAX_BACKUP_BYTE_COUNT,
   parseBackup,
-  type BackupParseResult,
 } from '@/domain/backup/parseBackup';
 import { i18n } from '@/i18n/i18n';
 import { notifyHistoryChanged } from '@/stores/appStore';

@@ -1,7 +1,7 @@
 import type { Exercise } from '@pipstep/catalog';
 
 import type { AppContext } from '@/application/appContext';
-import { getExerciseRecord, type ExerciseRecord } from '@/data/entryQueries';
+import { type ExerciseRecord, getExerciseRecord } from '@/data/entryQueries';
 import {
   countActiveDays,
   findPreviousActiveDay,
@@ -9,11 +9,11 @@ import {
   listActiveDays,
 } from '@/data/statisticsQueries';
 import {
+  type DayKey,
+  type DayRange,
   DAYS_PER_WEEK,
   getWeekRange,
   shiftDayKey,
-  type DayKey,
-  type DayRange,
 } from '@/domain/calendar';
 import { calculateCategoryShares, type CategoryShare } from '@/domain/progress/categoryShares';
 import { sumBy } from '@/domain/sum';

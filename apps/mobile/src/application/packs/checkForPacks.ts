@@ -4,7 +4,7 @@ import { loadCatalog } from '@/application/storedState';
 import { getPackSince } from '@/data/packQueries';
 import { getDayKey } from '@/domain/calendar';
 
-import { installPackUpdate, type InstalledPacks } from './installPacks';
+import { type InstalledPacks, installPackUpdate } from './installPacks';
 
 export type PackCheckResult = ({ status: 'checked' } & InstalledPacks) | { status: 'offline' };
 

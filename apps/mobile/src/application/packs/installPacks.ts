@@ -1,6 +1,6 @@
 import { bundledPacks, type Pack } from '@pipstep/catalog';
 
-import { runTransaction, type Database } from '@/data/database';
+import { type Database, runTransaction } from '@/data/database';
 import { getPackVersions, savePack, savePackSince } from '@/data/packQueries';
 import type { PackUpdate } from '@/services/api/apiClient';
 

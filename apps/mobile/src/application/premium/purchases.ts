@@ -2,9 +2,9 @@ import type { AppContext } from '@/application/appContext';
 import { loadCatalog } from '@/application/storedState';
 import { updateProfile } from '@/data/progressQueries';
 import {
-  PREMIUM_PRODUCT_ID,
   type Billing,
   type BillingError,
+  PREMIUM_PRODUCT_ID,
   type Product,
   type PurchaseResult,
   type RestoreResult,

@@ -1,8 +1,8 @@
 import type { AppContext } from '@/application/appContext';
 import { getProfile, listReachedMilestones, listUnlockedTrophies } from '@/data/progressQueries';
 import { countActiveDays, getCategoryXp, listActiveDays } from '@/data/statisticsQueries';
-import { getWeekRange, type DayKey } from '@/domain/calendar';
-import { getArchetypeWindow, type Archetype } from '@/domain/progress/archetype';
+import { type DayKey, getWeekRange } from '@/domain/calendar';
+import { type Archetype, getArchetypeWindow } from '@/domain/progress/archetype';
 import { calculateCategoryShares, type CategoryShare } from '@/domain/progress/categoryShares';
 import { getLevelProgress, type LevelProgress } from '@/domain/progress/level';
 import {

@@ -4,7 +4,7 @@ import type { Database } from '@/data/database';
 import { countDistinctExercises } from '@/data/entryQueries';
 import { getProfile } from '@/data/progressQueries';
 import { findPreviousActiveDay, getTrophyTotals, listActiveDays } from '@/data/statisticsQueries';
-import { countDaysBetween, getWeekRange, type DayKey, type Weekday } from '@/domain/calendar';
+import { countDaysBetween, type DayKey, getWeekRange, type Weekday } from '@/domain/calendar';
 import { getLevel } from '@/domain/progress/level';
 import type { TrophyMetrics } from '@/domain/progress/trophies';
 import { sumBy } from '@/domain/sum';

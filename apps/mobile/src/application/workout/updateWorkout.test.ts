@@ -9,7 +9,7 @@ import type { WorkoutAction } from '@/domain/workout/workoutActions';
 import { buildRollInputs } from '@test/builders';
 import { completeActiveTurn, createTestContext, dumpTables, failInserts } from '@test/testContext';
 
-import { startWorkout, type StartRequest } from './startWorkout';
+import { type StartRequest, startWorkout } from './startWorkout';
 import { performWorkoutAction, resumeWorkout } from './updateWorkout';
 
 jest.useFakeTimers();

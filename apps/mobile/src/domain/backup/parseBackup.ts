@@ -1,9 +1,9 @@
 import {
+  type Backup,
   BACKUP_FORMAT,
   BACKUP_VERSION,
   backupHeaderSchema,
   backupSchema,
-  type Backup,
 } from './backupSchema';
 
 export const MAX_BACKUP_MEGABYTES = 50;

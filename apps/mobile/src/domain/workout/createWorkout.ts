@@ -1,4 +1,4 @@
-import { rollTurn, type RollInputs } from './nextTurn';
+import { type RollInputs, rollTurn } from './nextTurn';
 import type { ActiveWorkout, SetSnapshot } from './types';
 
 export type WorkoutPlan = { mode: 'single' | 'endless' } | { mode: 'set'; set: SetSnapshot };

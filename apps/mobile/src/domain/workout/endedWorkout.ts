@@ -1,4 +1,4 @@
-import { getDayKey, type DayKey } from '@/domain/calendar';
+import { type DayKey, getDayKey } from '@/domain/calendar';
 import { MS_PER_SECOND } from '@/domain/time';
 
 import { discardIdleTime, getActiveTimeMs } from './activeTime';

@@ -5,7 +5,7 @@ import { applyDiceFilter, type DiceFilter } from '@/domain/dice/diceFilter';
 import { drawExercise } from '@/domain/dice/drawExercise';
 import type { GetUint32 } from '@/domain/dice/random';
 import { rollDie } from '@/domain/dice/roll';
-import { isPlayable, type Catalog } from '@/domain/exercises/catalog';
+import { type Catalog, isPlayable } from '@/domain/exercises/catalog';
 
 import type { GoalMinutes } from './timeGoal';
 import type { ActiveWorkout, PromptReason, SetSnapshot, WorkoutCursor } from './types';

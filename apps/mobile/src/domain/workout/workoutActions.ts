@@ -7,7 +7,7 @@ import {
   pauseCountdown,
   startCountdown,
 } from './countdown';
-import { rollTurn, showPrompt, updateCursor, type RollInputs } from './nextTurn';
+import { type RollInputs, rollTurn, showPrompt, updateCursor } from './nextTurn';
 import { isGoalDue } from './timeGoal';
 import type { ActiveWorkout, Entry, Turn } from './types';
 

@@ -1,6 +1,6 @@
 import type { ExerciseKind } from '@pipstep/catalog';
 
-import { calculateWorkoutXp, sumCategoryXp, type CategoryXp } from '@/domain/progress/xp';
+import { calculateWorkoutXp, type CategoryXp, sumCategoryXp } from '@/domain/progress/xp';
 import { sumBy } from '@/domain/sum';
 
 import type { EndedWorkout } from './endedWorkout';

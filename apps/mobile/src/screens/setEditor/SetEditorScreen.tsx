@@ -1,5 +1,5 @@
 import { Button, Screen } from '@pipstep/ui';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveUserSet } from '@/application/sets/userSets';

@@ -1,6 +1,6 @@
 import { IconButton, Screen, SectionHeader } from '@pipstep/ui';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { Button, EmptyState, Screen, Text } from '@pipstep/ui';
 import Dices from 'lucide-react-native/icons/dices';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

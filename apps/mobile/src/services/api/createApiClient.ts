@@ -29,7 +29,9 @@ export function createApiClient({ baseUrl, crashReporter }: ApiClientOptions): A
     try {
       return await runWithTimeout(request);
     } catch (error) {
-      if (error instanceof ResponseError) crashReporter.recordError(error);
+      if (error instanceof ResponseError) {
+        crashReporter.recordError(error);
+      }
       throw error;
     }
   }

@@ -1,4 +1,4 @@
-import { packSchema, type Pack } from '@pipstep/catalog';
+import { type Pack, packSchema } from '@pipstep/catalog';
 import * as z from 'zod/mini';
 
 import type { PackUpdate } from './apiClient';

@@ -8,7 +8,9 @@ export async function runWithTimeout<Result>(
   request: (signal: AbortSignal) => Promise<Result>,
   callerSignal?: AbortSignal,
 ): Promise<Result> {
-  if (callerSignal?.aborted) throw new Error('Request was aborted before it started');
+  if (callerSignal?.aborted) {
+    throw new Error('Request was aborted before it started');
+  }
 
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();

@@ -15,7 +15,9 @@ const PERSONAL_DATA_PATTERNS = [
 const STACK_FRAME_PATTERN = /^\s+at /;
 
 function redactMessage({ name, message }: Error): string {
-  if (PARSER_ERROR_NAME.test(name)) return `${name}: ${REDACTED_TEXT}`;
+  if (PARSER_ERROR_NAME.test(name)) {
+    return `${name}: ${REDACTED_TEXT}`;
+  }
   return PERSONAL_DATA_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, REDACTED_TEXT),
     `${name}: ${message}`,
@@ -30,7 +32,9 @@ function getStackFrames({ stack = '', message }: Error): string[] {
 
 /** Copies the name, message, direct cause and stack frames of `error`, without personal data. */
 export function redactError(error: unknown): Error {
-  if (!(error instanceof Error)) return new Error(`Non-Error value of type ${typeof error}`);
+  if (!(error instanceof Error)) {
+    return new Error(`Non-Error value of type ${typeof error}`);
+  }
 
   const errorChain = error.cause instanceof Error ? [error, error.cause] : [error];
   const redactedError = new Error(errorChain.map(redactMessage).join('\nCaused by '));

@@ -1,4 +1,4 @@
-import { getCalendars, type Calendar } from 'expo-localization';
+import { type Calendar, getCalendars } from 'expo-localization';
 
 import { createDeviceInfo } from './createDeviceInfo';
 

@@ -12,7 +12,9 @@ export function createDeviceFileExchange(crashReporter: CrashReporter): FileExch
   // On Android the receiving app can read a file after `shareAsync` resolves, so shared files are
   // deleted at the next launch.
   try {
-    if (exportDirectory.exists) exportDirectory.delete();
+    if (exportDirectory.exists) {
+      exportDirectory.delete();
+    }
   } catch (error) {
     crashReporter.recordError(error);
   }
@@ -29,7 +31,9 @@ export function createDeviceFileExchange(crashReporter: CrashReporter): FileExch
       // Android document providers assign several MIME types to JSON files, so none is filtered.
       const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
       const asset = assets?.[0];
-      if (!asset) return null;
+      if (!asset) {
+        return null;
+      }
 
       const file = new File(asset.uri);
       return {

@@ -13,7 +13,9 @@ export const deviceLifecycle: AppLifecycle = {
     let previousState = convertStatus(AppState.currentState);
     const subscription = AppState.addEventListener('change', status => {
       const state = convertStatus(status);
-      if (status === 'inactive' || state === previousState) return;
+      if (status === 'inactive' || state === previousState) {
+        return;
+      }
       previousState = state;
       listener(state);
     });

@@ -14,8 +14,12 @@ function createCache(baseUrl = 'https://api.test') {
 function stubDownload({ body = 'video', delayMs = 0, errorMessage = '' } = {}) {
   File.downloadFileAsync.mockImplementation(async (_url, target) => {
     writeFile(target.uri, body);
-    if (delayMs > 0) await new Promise(resolve => setTimeout(resolve, delayMs));
-    if (errorMessage) throw new Error(errorMessage);
+    if (delayMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }
+    if (errorMessage) {
+      throw new Error(errorMessage);
+    }
     return new File(target.uri);
   });
 }

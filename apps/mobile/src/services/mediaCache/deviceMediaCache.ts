@@ -26,7 +26,9 @@ export function createDeviceMediaCache({ baseUrl, crashReporter }: MediaCacheOpt
 
   function deleteEntry(entry: File | Directory): void {
     try {
-      if (entry.exists) entry.delete();
+      if (entry.exists) {
+        entry.delete();
+      }
     } catch (error) {
       crashReporter.recordError(error);
     }
@@ -44,12 +46,20 @@ export function createDeviceMediaCache({ baseUrl, crashReporter }: MediaCacheOpt
       partialDirectory.create({ idempotent: true, intermediates: true });
       // Moving changes the uri of `downloadedFile`; `partialFile` keeps the path to clean up.
       const downloadedFile = await File.downloadFileAsync(url, partialFile, { signal });
-      if (signal.aborted) throw new Error(`GET ${url} completed after it was aborted`);
-      if (downloadedFile.size === 0) throw new Error(`GET ${url} returned an empty body`);
+      if (signal.aborted) {
+        throw new Error(`GET ${url} completed after it was aborted`);
+      }
+      if (downloadedFile.size === 0) {
+        throw new Error(`GET ${url} returned an empty body`);
+      }
       // A concurrent download may have finished first, and its file may be playing.
-      if (!destination.exists) downloadedFile.moveSync(destination);
+      if (!destination.exists) {
+        downloadedFile.moveSync(destination);
+      }
     } catch (error) {
-      if (ERROR_STATUS_PATTERN.test(String(error))) crashReporter.recordError(error);
+      if (ERROR_STATUS_PATTERN.test(String(error))) {
+        crashReporter.recordError(error);
+      }
       throw error;
     } finally {
       deleteEntry(partialFile);

@@ -14,7 +14,9 @@ function isGranted({ status }: Notifications.NotificationPermissionsStatus): boo
 }
 
 async function createChannel({ channelName }: ReminderText): Promise<void> {
-  if (Platform.OS !== 'android') return;
+  if (Platform.OS !== 'android') {
+    return;
+  }
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: channelName,
     importance: Notifications.AndroidImportance.DEFAULT,
@@ -25,9 +27,13 @@ async function requestPermission(text: ReminderText): Promise<boolean> {
   // Android 13 shows the prompt only after a channel exists.
   await createChannel(text);
   const permission = await Notifications.getPermissionsAsync();
-  if (isGranted(permission)) return true;
+  if (isGranted(permission)) {
+    return true;
+  }
   // Android reports `denied` before the first prompt too, so only `canAskAgain` is conclusive.
-  if (!permission.canAskAgain) return false;
+  if (!permission.canAskAgain) {
+    return false;
+  }
   return isGranted(
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
   );

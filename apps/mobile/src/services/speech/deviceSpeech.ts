@@ -1,4 +1,4 @@
-import { speak, stop, type SpeechOptions } from 'expo-speech';
+import { speak, type SpeechOptions, stop } from 'expo-speech';
 
 import type { CrashReporter } from '@/services/crashReporter/crashReporter';
 
@@ -19,7 +19,9 @@ export function createDeviceSpeech(crashReporter: CrashReporter): Speech {
     latestRequestId += 1;
     const requestId = latestRequestId;
     await stop();
-    if (text !== null && requestId === latestRequestId) speak(text, SPEECH_OPTIONS);
+    if (text !== null && requestId === latestRequestId) {
+      speak(text, SPEECH_OPTIONS);
+    }
   }
 
   return {

@@ -33,7 +33,9 @@ export function AndroidTimePicker({
   });
 
   useEffect(() => {
-    if (isOpen) openDialog();
+    if (isOpen) {
+      openDialog();
+    }
   }, [isOpen]);
 
   return null;

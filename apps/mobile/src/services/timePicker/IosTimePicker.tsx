@@ -1,6 +1,6 @@
 import { Button, Sheet } from '@pipstep/ui';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { TimeOfDay } from '@/domain/calendar';
@@ -17,7 +17,9 @@ export function IosTimePicker({
   onDismiss,
 }: TimePickerProps): ReactElement {
   const [selectedTime, setSelectedTime] = useState<TimeOfDay | null>(null);
-  if (!isOpen && selectedTime) setSelectedTime(null);
+  if (!isOpen && selectedTime) {
+    setSelectedTime(null);
+  }
   const time = selectedTime ?? initialTime;
 
   return (

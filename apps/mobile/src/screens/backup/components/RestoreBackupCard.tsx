@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { pickBackup, restoreBackup } from '@/application/backup/restoreBackup';
 import type { Backup } from '@/domain/backup/backupSchema';
-import { MAX_BACKUP_MEGABYTES, type BackupError } from '@/domain/backup/parseBackup';
+import { type BackupError, MAX_BACKUP_MEGABYTES } from '@/domain/backup/parseBackup';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 
 import { useBlockingOperation } from '../useBlockingOperation';

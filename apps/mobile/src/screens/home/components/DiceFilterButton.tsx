@@ -1,6 +1,6 @@
 import { Button } from '@pipstep/ui';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiceFilterSheet } from '@/components/DiceFilterSheet';

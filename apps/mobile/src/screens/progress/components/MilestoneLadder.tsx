@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import type { ProgressOverview } from '@/application/progress/readProgress';
 import { CheckCircle } from '@/components/CheckCircle';
-import { getDayKey, type DayKey } from '@/domain/calendar';
-import { MILESTONES, type Milestone } from '@/domain/progress/milestones';
+import { type DayKey, getDayKey } from '@/domain/calendar';
+import { type Milestone, MILESTONES } from '@/domain/progress/milestones';
 import { formatDate } from '@/i18n/format';
 
 type MilestoneLadderProps = {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TrophyMedal } from '@/components/TrophyMedal';
-import { getDayKey, type DayKey } from '@/domain/calendar';
+import { type DayKey, getDayKey } from '@/domain/calendar';
 import { hasVisibleProgress, type TrophyStatus } from '@/domain/progress/trophies';
 import { formatDate } from '@/i18n/format';
 

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
 
 import type { DraftItem } from '../useDraftItems';
 

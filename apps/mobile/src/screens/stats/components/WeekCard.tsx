@@ -1,12 +1,12 @@
 import { Card, IconButton, Text } from '@pipstep/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { readWeek } from '@/application/history/readStatistics';
-import { DAYS_PER_WEEK, shiftDayKey, type DayKey } from '@/domain/calendar';
+import { type DayKey, DAYS_PER_WEEK, shiftDayKey } from '@/domain/calendar';
 import { useHistoryQuery } from '@/hooks/useHistoryQuery';
 import { formatDayRange, joinDetails } from '@/i18n/format';
 

@@ -1,4 +1,4 @@
-import { Text, useColor, type ColorToken } from '@pipstep/ui';
+import { type ColorToken, Text, useColor } from '@pipstep/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
