@@ -58,6 +58,13 @@ describe('with a workout in progress', () => {
     expect(screen.getByText('Resume or finish')).toBeOnTheScreen();
   });
 
+  it('hides Home from screen readers while the prompt is open', async () => {
+    await restartApp(await startEndlessWorkout(), MINUTE_MS);
+
+    expect(screen.queryByText('Ready to move?')).toBeNull();
+    expect(screen.getByText('Ready to move?', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('shows the saved workout at a launch after more than 2 hours', async () => {
     await restartApp(await startEndlessWorkout(), 121 * MINUTE_MS);
 

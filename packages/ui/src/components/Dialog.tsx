@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS } from '../theme/motion';
 import { Button, type ButtonProps } from './Button';
+import { useHiddenBackground } from './DialogBackground';
 
 const MARGIN = 12;
 const CONTENT_ANIMATION = {
@@ -33,11 +34,12 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useHiddenBackground(isOpen);
 
   return (
     // The root is an empty view; `absolute` keeps it from adding a gap to its parent.
     <HeroDialog isOpen={isOpen} onOpenChange={() => onClose()} className="absolute">
-      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal className="p-0">
+      <HeroDialog.Portal className="p-0">
         <HeroDialog.Overlay aria-hidden tabIndex={-1} />
         <KeyboardAvoidingView
           behavior="padding"

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DialogBackground } from './DialogBackground';
+
 // A toast outlasts a change of screen, so it always clears the buttons of a header or a footer.
 const TOAST_TOP_OFFSET = 62;
 const TOAST_BOTTOM_OFFSET = 70;
@@ -37,7 +39,7 @@ function OverlayProvider({ children }: UiProviderProps): ReactElement {
         },
       }}
     >
-      {children}
+      <DialogBackground>{children}</DialogBackground>
     </HeroUINativeProvider>
   );
 }
