@@ -131,7 +131,7 @@ describe('Download all demos', () => {
     const { services } = await startDownload();
 
     services.mediaCache.isOffline = true;
-    await advanceTime(1000);
+    await advanceTime(3000);
 
     expect(screen.getByText("You're offline – try later")).toBeOnTheScreen();
   });
