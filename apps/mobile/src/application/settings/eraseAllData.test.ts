@@ -85,3 +85,12 @@ it('leaves foreign keys on, also when its cached statements run again', async ()
 
   expect(context.services.sqlite.exec('PRAGMA foreign_keys')[0]?.values).toEqual([[1]]);
 });
+
+it("deletes the app's copy of a shared backup", async () => {
+  const context = await createUsedContext();
+  await context.services.files.shareJsonFile('backup.json', '{}');
+
+  await eraseAllData(context);
+
+  expect(context.services.files.copyCount).toBe(0);
+});

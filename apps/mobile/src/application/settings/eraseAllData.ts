@@ -16,6 +16,7 @@ export async function eraseAllData(context: AppContext): Promise<void> {
     demoDownload: { status: 'idle' },
   });
   notifyHistoryChanged(store);
-  await services.reminders.cancelReminder();
   services.mediaCache.clearFiles();
+  services.files.deleteCopies();
+  await services.reminders.cancelReminder();
 }

@@ -8,18 +8,26 @@ import type { FileExchange } from './fileExchange';
 
 export function createDeviceFileExchange(crashReporter: CrashReporter): FileExchange {
   const exportDirectory = new Directory(Paths.cache, 'exports');
+  // expo-document-picker copies each picked file here.
+  const importDirectory = new Directory(Paths.cache, 'DocumentPicker');
 
-  // On Android the receiving app can read a file after `shareAsync` resolves, so shared files are
-  // deleted at the next launch.
-  try {
-    if (exportDirectory.exists) {
-      exportDirectory.delete();
+  function deleteCopies(): void {
+    try {
+      for (const directory of [exportDirectory, importDirectory].filter(({ exists }) => exists)) {
+        directory.delete();
+      }
+    } catch (error) {
+      crashReporter.recordError(error);
     }
-  } catch (error) {
-    crashReporter.recordError(error);
   }
 
+  // On Android the receiving app can read a file after `shareAsync` resolves, so copies are deleted
+  // at the next launch.
+  deleteCopies();
+
   return {
+    deleteCopies,
+
     shareJsonFile: async (fileName, json) => {
       exportDirectory.create({ idempotent: true });
       const file = new File(exportDirectory, fileName);
@@ -37,7 +45,6 @@ export function createDeviceFileExchange(crashReporter: CrashReporter): FileExch
 
       const file = new File(asset.uri);
       return {
-        name: asset.name,
         byteCount: file.size,
         // Unlike `file.text()` on Android, TextDecoder removes a byte order mark.
         readText: async () => new TextDecoder().decode(await file.bytes()),

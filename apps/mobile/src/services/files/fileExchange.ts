@@ -1,5 +1,4 @@
 export type PickedFile = {
-  name: string;
   byteCount: number;
   /** Decodes the file as UTF-8, without its byte order mark. */
   readText: () => Promise<string>;
@@ -10,4 +9,6 @@ export type FileExchange = {
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
   /** Opens the system document picker. Resolves with null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Deletes the app's own copies of shared and picked files. It never throws. */
+  deleteCopies: () => void;
 };
