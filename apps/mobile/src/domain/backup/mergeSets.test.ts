@@ -32,3 +32,13 @@ it('names the sets beyond the limit of 100', () => {
 
   expect(mergeSets(deviceSets, backupSets, 'copy').omittedNames).toEqual(['Extra']);
 });
+
+it('gives a new set the name that a renamed set has freed', () => {
+  const deviceSet = buildUserSet({ name: 'Legs' });
+  const backupSets = [buildUserSet({ name: 'Legs' }), { ...deviceSet, name: 'Old', updatedAt: 1 }];
+
+  expect(mergeSets([deviceSet], backupSets, 'copy').changedSets).toMatchObject([
+    { name: 'Old' },
+    { name: 'Legs' },
+  ]);
+});

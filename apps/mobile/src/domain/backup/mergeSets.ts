@@ -16,7 +16,10 @@ export function mergeSets(
 ): SetMerge {
   const setsById = new Map(deviceSets.map(set => [set.id, set]));
   const merge: SetMerge = { changedSets: [], omittedNames: [] };
-  for (const backupSet of backupSets) {
+  // Updates come first, because a renamed set can free a name that a new set needs.
+  const knownSets = backupSets.filter(set => setsById.has(set.id));
+  const newSets = backupSets.filter(set => !setsById.has(set.id));
+  for (const backupSet of [...knownSets, ...newSets]) {
     const existingSet = setsById.get(backupSet.id);
     if (!existingSet && setsById.size >= MAX_USER_SET_COUNT) {
       merge.omittedNames.push(backupSet.name);

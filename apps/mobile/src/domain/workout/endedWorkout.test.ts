@@ -43,3 +43,11 @@ it('ends an abandoned workout at its last entry', () => {
 
   expect(buildAbandonedWorkout({ ...workout, entries }).endedAt).toBe(2000);
 });
+
+it('records no more time for an abandoned workout than passed until its last entry', () => {
+  const entries = [buildEntry({ completedAt: 44_000 })];
+
+  expect(
+    buildAbandonedWorkout(recordAction({ ...workout, entries }, 60 * MINUTE)).durationSec,
+  ).toBe(44);
+});

@@ -55,5 +55,6 @@ export function buildFinishedWorkout(workout: ActiveWorkout, now: number): Ended
 /** Ends the workout at its last completed entry. */
 export function buildAbandonedWorkout(workout: ActiveWorkout): EndedWorkout {
   const endedAt = workout.entries.at(-1)?.completedAt ?? workout.startedAt;
-  return buildEndedWorkout(workout, 'abandoned', endedAt);
+  const durationMs = Math.min(workout.durationMs, Math.max(0, endedAt - workout.startedAt));
+  return buildEndedWorkout({ ...workout, durationMs }, 'abandoned', endedAt);
 }
