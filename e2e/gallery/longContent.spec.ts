@@ -8,7 +8,12 @@ import {
   LONGEST_SET_NAME,
 } from './support/backupFiles';
 import { test } from './support/turnGallery';
-import { completeExercises, completeSingleWorkout, rollDice } from './support/workoutSteps';
+import {
+  closeSummary,
+  completeExercises,
+  completeSingleWorkout,
+  rollDice,
+} from './support/workoutSteps';
 
 test.beforeEach(({ openApp }) => openApp());
 
@@ -31,7 +36,7 @@ test('six-digit totals', async ({ page, captureState }) => {
   await restoreBackup(page, buildLongHistoryFile());
   await completeSingleWorkout(page);
   await captureState('long-history-summary', 'Today is an active day. That makes 401.');
-  await pressButtons(page, 'Home');
+  await closeSummary(page);
   await captureState('home-all-milestones', 'days in total');
   await pressButtons(page, /^Level \d+/);
   await captureState('long-history-progress', /^136,\d{3} XP in total$/);

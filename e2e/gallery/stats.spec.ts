@@ -1,7 +1,7 @@
 import { getButton } from '../support/locators';
 import { pressButtons } from '../support/navigation';
 import { test } from './support/gallery';
-import { completeExercises, rollDice } from './support/workoutSteps';
+import { closeSummary, completeExercises, rollDice } from './support/workoutSteps';
 
 test('empty', async ({ page, openApp, captureState }) => {
   await openApp();
@@ -13,7 +13,9 @@ test('sample history', async ({ page, openApp, captureState }) => {
   await openApp({ history: 'sample' });
   await rollDice(page, 'Endless');
   await completeExercises(page, 6);
-  await pressButtons(page, 'Finish', 'Home', 'Stats');
+  await pressButtons(page, 'Finish');
+  await closeSummary(page);
+  await pressButtons(page, 'Stats');
   await captureState('stats-filled', 'This week');
   await pressButtons(page, 'Earlier week');
   await captureState('stats-earlier-week', 'Last week');

@@ -4,7 +4,12 @@ import { pressButtons } from '../support/navigation';
 import { buildBackupFile, buildDailyWorkouts } from './support/backupFiles';
 import { advanceClock, START_TIME } from './support/clock';
 import { test } from './support/gallery';
-import { completeExercises, completeSingleWorkout, rollDice } from './support/workoutSteps';
+import {
+  closeSummary,
+  completeExercises,
+  completeSingleWorkout,
+  rollDice,
+} from './support/workoutSteps';
 
 // Each follows one earlier workout, and adds 34 XP. Level 3 starts at 300 XP, level 5 at 1,000.
 const XP_STATES = [
@@ -32,7 +37,7 @@ for (const { stateName, xpTotal, expectedText } of XP_STATES) {
 test('first and second workout', async ({ page, captureState }) => {
   await completeSingleWorkout(page);
   await captureState('summary-milestone', 'Milestone');
-  await pressButtons(page, 'Home');
+  await closeSummary(page);
   await completeSingleWorkout(page);
   await captureState('summary-already-active', 'Today is already an active day');
 });

@@ -7,7 +7,7 @@ import { buildRollScenario } from '../support/catalog';
 import { getLabelledElement, getText } from '../support/locators';
 import { pressButtons } from '../support/navigation';
 import { openPreview } from '../support/preview';
-import { finishWorkout } from '../support/workout';
+import { finishWorkout, returnHome } from '../support/workout';
 
 async function downloadBackup(page: Page): Promise<string> {
   await openBackupScreen(page);
@@ -33,7 +33,7 @@ test('restores a downloaded backup re-saved with a byte order mark and CRLF', as
   await openPreview(page, buildRollScenario('Squat', 4));
   await pressButtons(page, 'Tap to roll', 'Done');
   await finishWorkout(page);
-  await pressButtons(page, 'Home');
+  await returnHome(page);
   const fileText = await downloadBackup(page);
   await eraseAllData(page);
 

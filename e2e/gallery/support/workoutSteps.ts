@@ -29,3 +29,9 @@ export async function completeSingleWorkout(page: Page): Promise<void> {
   await completeExercises(page, 1);
   await pressButtons(page, 'Finish');
 }
+
+/** Advances the clock past Summary's double-tap guard, and returns to Home. */
+export async function closeSummary(page: Page): Promise<void> {
+  await advanceClock(page, 1);
+  await pressButtons(page, 'Home');
+}

@@ -8,7 +8,7 @@ import { type CatalogExercise, isPlayable } from '@/domain/exercises/catalog';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinDetails } from '@/i18n/format';
 
-import { ExerciseThumbnail } from './ExerciseThumbnail';
+import { DemoThumbnail } from './DemoThumbnail';
 
 type ExerciseRowProps = {
   exercise: CatalogExercise;
@@ -42,7 +42,7 @@ export function ExerciseRow({
       titleColor={isPlayable(exercise) ? 'foreground' : 'muted'}
       leading={
         <View className={isPlayable(exercise) ? undefined : 'opacity-45'}>
-          <ExerciseThumbnail exercise={exercise} />
+          <DemoThumbnail exercise={exercise} />
         </View>
       }
       trailing={

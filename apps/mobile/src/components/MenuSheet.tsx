@@ -1,5 +1,5 @@
 import { Card, IconTile, ListRow, Sheet, type TextColorToken } from '@pipstep/ui';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import type { Appearance } from './appearance';
 
@@ -18,10 +18,18 @@ type MenuSheetProps = {
   items: MenuItem[];
 };
 
-/** A list of actions. It closes when one is chosen. */
+/** A list of actions. The chosen one runs after the sheet has closed, because it may unmount it. */
 export function MenuSheet({ isOpen, onClose, title, items }: MenuSheetProps): ReactElement {
+  const chosenActionRef = useRef<() => void>(null);
+
+  function handleDismissed(): void {
+    const chosenAction = chosenActionRef.current;
+    chosenActionRef.current = null;
+    chosenAction?.();
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+    <Sheet isOpen={isOpen} onClose={onClose} onDismissed={handleDismissed} title={title}>
       <Card padding="rows">
         {items.map(({ icon, tone, onPress, ...rowProps }) => (
           <ListRow
@@ -29,8 +37,8 @@ export function MenuSheet({ isOpen, onClose, title, items }: MenuSheetProps): Re
             {...rowProps}
             leading={<IconTile icon={icon} tone={tone} size="small" />}
             onPress={() => {
+              chosenActionRef.current = onPress;
               onClose();
-              onPress();
             }}
           />
         ))}

@@ -10,6 +10,8 @@ export function useHistoryQuery<Argument, Result>(
   readHistory: (context: AppContext, argument: Argument) => Result,
   argument: Argument,
 ): Result {
+  // The React Compiler would drop `historyRevision`, which the callback does not read.
+  'use no memo';
   const context = useAppContext();
   const historyRevision = useAppStore(state => state.historyRevision);
   return useMemo(

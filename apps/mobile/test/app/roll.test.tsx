@@ -107,6 +107,23 @@ it('uses one reroll for a double tap on Reroll', async () => {
   expect(getButton('Reroll · 2 left')).toBeEnabled();
 });
 
+it('stays on the prompt for a double tap on Skip', async () => {
+  await openRoll();
+
+  await doubleTap('Skip', 'Finish');
+
+  expect(screen.getByText('Skipped')).toBeOnTheScreen();
+});
+
+it('stays on Summary for a double tap on Finish', async () => {
+  await openRoll();
+  await pressButtons('Done');
+
+  await doubleTap('Finish', 'Home');
+
+  expect(screen.getByText('Nicely done')).toBeOnTheScreen();
+});
+
 it('shows an error and keeps the exercise when Done cannot be saved', async () => {
   failInserts(await openRoll(), 'entries');
 

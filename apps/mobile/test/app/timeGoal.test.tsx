@@ -20,7 +20,7 @@ async function startWithGoal() {
   return context;
 }
 
-async function passGoal() {
+async function advancePastGoal() {
   const context = await startWithGoal();
   await suspendApp(context, 2.5 * MINUTE_MS);
   await pressButtons('Done');
@@ -38,13 +38,13 @@ it('remembers the goal for the next endless workout', async () => {
 });
 
 it('does not interrupt the current exercise at the goal', async () => {
-  await passGoal();
+  await advancePastGoal();
 
   expect(getButton('Done')).toBeEnabled();
 });
 
 it('offers Finish and Keep going after that exercise', async () => {
-  await passGoal();
+  await advancePastGoal();
 
   await pressButtons('Done');
 
@@ -53,7 +53,7 @@ it('offers Finish and Keep going after that exercise', async () => {
 });
 
 it('rolls the next exercise on Keep going', async () => {
-  await passGoal();
+  await advancePastGoal();
 
   await pressButtons('Done', 'Keep going');
 

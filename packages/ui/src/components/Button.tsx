@@ -7,7 +7,7 @@ import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
 import { Text, type TextVariant } from './Text';
 
-type ButtonVariant = 'primary' | 'secondary' | 'inset' | 'dark' | 'danger' | 'ghost' | 'onMain';
+type ButtonVariant = 'primary' | 'secondary' | 'inset' | 'dark' | 'danger' | 'onMain';
 type ButtonSize = 'small' | 'medium' | 'large';
 
 const VARIANTS: Record<ButtonVariant, { className: string; color: TextColorToken }> = {
@@ -16,7 +16,6 @@ const VARIANTS: Record<ButtonVariant, { className: string; color: TextColorToken
   inset: { className: 'bg-inset', color: 'foreground' },
   dark: { className: 'bg-inverse', color: 'inverse-foreground' },
   danger: { className: 'bg-danger', color: 'danger-foreground' },
-  ghost: { className: 'bg-transparent', color: 'muted' },
   onMain: { className: 'bg-main-control', color: 'main-foreground' },
 };
 

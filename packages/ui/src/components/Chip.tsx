@@ -10,17 +10,10 @@ type ChipProps = {
   label: string;
   isSelected: boolean;
   onSelectedChange: (isSelected: boolean) => void;
-  isDisabled?: boolean;
   className?: string;
 };
 
-export function Chip({
-  label,
-  isSelected,
-  onSelectedChange,
-  isDisabled = false,
-  className,
-}: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onSelectedChange, className }: ChipProps): ReactElement {
   const color = isSelected ? 'inverse-foreground' : 'foreground';
 
   return (
@@ -28,12 +21,10 @@ export function Chip({
       role="checkbox"
       aria-label={label}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
       onPress={() => onSelectedChange(!isSelected)}
       className={mergeClasses(
         'min-h-11 flex-row items-center gap-1.5 rounded-full border px-4 py-2',
         isSelected ? 'border-inverse bg-inverse' : 'border-border bg-surface',
-        isDisabled && 'opacity-45',
         className,
       )}
     >

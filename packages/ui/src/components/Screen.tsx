@@ -11,7 +11,7 @@ export type ScrollProps = {
 };
 
 type ScreenBodyProps =
-  | { mode?: 'scroll' | 'fixed'; children: ReactNode }
+  | { mode?: 'scroll'; children: ReactNode }
   /** The body is edge to edge, and `children` spreads `scrollProps` onto its own FlatList. */
   | { mode: 'list'; children: (scrollProps: ScrollProps) => ReactNode };
 
@@ -47,7 +47,13 @@ export function Screen({ header, footer, hasTabBar = false, ...body }: ScreenPro
       style={{ paddingTop: insets.top }}
     >
       {header}
-      {renderBody(body, scrollProps)}
+      {body.mode === 'list' ? (
+        <View className="flex-1">{body.children(scrollProps)}</View>
+      ) : (
+        <ScrollView className="flex-1" {...scrollProps}>
+          {body.children}
+        </ScrollView>
+      )}
       {footer ? (
         <View className="gap-3 px-5 pt-2" style={{ paddingBottom: bottomPadding }}>
           {footer}
@@ -55,23 +61,4 @@ export function Screen({ header, footer, hasTabBar = false, ...body }: ScreenPro
       ) : null}
     </KeyboardAvoidingView>
   );
-}
-
-function renderBody(body: ScreenBodyProps, scrollProps: ScrollProps): ReactElement {
-  switch (body.mode) {
-    case 'list':
-      return <View className="flex-1">{body.children(scrollProps)}</View>;
-    case 'fixed':
-      return (
-        <View className="flex-1" style={scrollProps.contentContainerStyle}>
-          {body.children}
-        </View>
-      );
-    default:
-      return (
-        <ScrollView className="flex-1" {...scrollProps}>
-          {body.children}
-        </ScrollView>
-      );
-  }
 }

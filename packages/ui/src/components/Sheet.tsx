@@ -22,6 +22,8 @@ type SheetProps = {
   isOpen: boolean;
   /** Called after the user dismisses the sheet by a swipe, the backdrop or Android's back button. */
   onClose: () => void;
+  /** Called when the closing animation has ended. On iOS, unmounting earlier freezes the sheet. */
+  onDismissed?: () => void;
   title: string;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
@@ -29,7 +31,7 @@ type SheetProps = {
 };
 
 export function Sheet(props: SheetProps): ReactElement {
-  const { isOpen, onClose } = props;
+  const { isOpen, onClose, onDismissed } = props;
   const sheetRef = useRef<BottomSheetRef>(null);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isPresentedRef = useRef(false);
@@ -56,6 +58,7 @@ export function Sheet(props: SheetProps): ReactElement {
       isPresentedRef.current = false;
       onClose();
     }
+    onDismissed?.();
   }
 
   return (

@@ -2,7 +2,6 @@ import { Switch } from 'heroui-native/switch';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { mergeClasses } from '../theme/mergeClasses';
 import { useColor } from '../theme/useColor';
 import { RowText } from './RowText';
 
@@ -17,7 +16,6 @@ type SwitchRowProps = {
   accessory?: ReactNode;
   isSelected: boolean;
   onSelectedChange: (isSelected: boolean) => void;
-  isDisabled?: boolean;
 };
 
 export function SwitchRow({
@@ -27,7 +25,6 @@ export function SwitchRow({
   accessory,
   isSelected,
   onSelectedChange,
-  isDisabled = false,
 }: SwitchRowProps): ReactElement {
   const offColor = useColor('outline');
   const onColor = useColor('accent');
@@ -40,7 +37,6 @@ export function SwitchRow({
         tabIndex={-1}
         hitSlop={8}
         isSelected={isSelected}
-        isDisabled={isDisabled}
         onSelectedChange={onSelectedChange}
         animation={{ backgroundColor: { value: [offColor, onColor] } }}
         className="h-7.5 w-12.5"
@@ -52,13 +48,12 @@ export function SwitchRow({
 
   // Screen readers cannot reach a control nested in another, so `accessory` is a sibling.
   return (
-    <View className={mergeClasses('flex-row flex-wrap justify-end', isDisabled && 'opacity-45')}>
+    <View className="flex-row flex-wrap justify-end">
       <Pressable
         role="switch"
         aria-label={title}
         aria-checked={isSelected}
         accessibilityHint={subtitle}
-        disabled={isDisabled}
         onPress={() => onSelectedChange(!isSelected)}
         className="min-h-12.5 flex-1 flex-row items-center gap-3 px-4 py-2 active:opacity-70"
         style={{ minWidth: MIN_LABEL_WIDTH * Math.min(fontScale, 2) }}

@@ -26,7 +26,6 @@ const COLOR_CLASSES: Record<TextColorToken, string> = {
   'main-foreground': 'text-main-foreground',
   'main-muted': 'text-main-muted',
   'main-accent': 'text-main-accent',
-  'clip-foreground': 'text-clip-foreground',
   'clip-muted': 'text-clip-muted',
   'accent-foreground': 'text-accent-foreground',
   'accent-text': 'text-accent-text',

@@ -91,7 +91,6 @@
   --color-main-track: #55514a;
 
   --color-clip: #f1efec;
-  --color-clip-foreground: #1b1a18;
   --color-clip-muted: #625e57;
 
   --color-terracotta: #e2542c;

@@ -10,7 +10,6 @@ const BACKGROUNDS_BY_TEXT_COLOR: Record<TextColorToken, ColorToken[]> = {
   'main-foreground': ['main', 'main-control'],
   'main-muted': ['main', 'main-control'],
   'main-accent': ['main'],
-  'clip-foreground': ['clip'],
   'clip-muted': ['clip'],
   'accent-foreground': ['accent'],
   'accent-text': PAGE_BACKGROUNDS,

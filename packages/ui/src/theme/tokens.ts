@@ -9,7 +9,7 @@ export type TextColorToken =
   | 'muted'
   | 'inverse-foreground'
   | `main-${'foreground' | 'muted' | 'accent'}`
-  | `clip-${'foreground' | 'muted'}`
+  | 'clip-muted'
   | `${'accent' | 'danger'}-${'foreground' | 'text'}`
   | `${Tone}-text`;
 

@@ -26,7 +26,7 @@ describe('renderFrames', () => {
     meshCellSize: 0.025,
   });
 
-  it('reuses the frames of the way out for the way back', () => {
+  it('reuses the frames of a time-symmetric movement', () => {
     expect(frames.map(frame => frames.indexOf(frame))).toEqual([0, 1, 2, 3, 2, 1]);
   });
 

@@ -10,10 +10,13 @@ import {
 import { i18n } from '@/i18n/i18n';
 
 /** `id` is undefined for a new set. */
-export type SetDraft = { id?: string; name: string; exerciseIds: string[] };
+export type UserSetInput = { id?: string; name: string; exerciseIds: string[] };
 
 /** Saves the draft and returns the set's id. Throws if the draft breaks a limit. */
-export function saveUserSet({ services, database, store }: AppContext, draft: SetDraft): string {
+export function saveUserSet(
+  { services, database, store }: AppContext,
+  draft: UserSetInput,
+): string {
   const { userSets } = store.getState();
   const otherNames = userSets.filter(set => set.id !== draft.id).map(set => set.name);
   const nameError = validateSetName(draft.name, otherNames);

@@ -1,6 +1,6 @@
 import type { AppContext } from '@/application/appContext';
 import { shuffleItems } from '@/domain/dice/random';
-import { isPlayable, resolveExercises } from '@/domain/exercises/catalog';
+import { getExercisesByIds, isPlayable } from '@/domain/exercises/catalog';
 import { isSetLocked, type WorkoutSet } from '@/domain/sets/workoutSet';
 import { createWorkout, type WorkoutPlan } from '@/domain/workout/createWorkout';
 import type { RollInputs } from '@/domain/workout/nextTurn';
@@ -18,7 +18,7 @@ function buildPlan(request: StartRequest, inputs: RollInputs): WorkoutPlan {
     return request;
   }
   const { set, isShuffled } = request;
-  const playableIds = resolveExercises(inputs.catalog, set.exerciseIds)
+  const playableIds = getExercisesByIds(inputs.catalog, set.exerciseIds)
     .filter(isPlayable)
     .map(exercise => exercise.id);
   const exerciseIds = isShuffled ? shuffleItems(playableIds, inputs.getUint32) : playableIds;

@@ -10,7 +10,7 @@ import { buildRollInputs } from '@test/builders';
 import { completeActiveTurn, createTestContext, dumpTables, failInserts } from '@test/testContext';
 
 import { type StartRequest, startWorkout } from './startWorkout';
-import { performWorkoutAction, resumeWorkout } from './updateWorkout';
+import { performWorkoutAction, restartIdleClock } from './updateWorkout';
 
 jest.useFakeTimers();
 
@@ -76,7 +76,7 @@ it('counts none of an idle gap on resume', async () => {
   startWorkout(context, { mode: 'endless' });
   jest.advanceTimersByTime(3_600_000);
 
-  resumeWorkout(context);
+  restartIdleClock(context);
   jest.advanceTimersByTime(30_000);
   completeActiveTurn(context);
 

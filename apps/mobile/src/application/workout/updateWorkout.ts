@@ -34,7 +34,7 @@ export function performWorkoutAction(context: AppContext, action: WorkoutAction)
   updateWorkout(context, workout => applyWorkoutAction(workout, action, getRollInputs(context)));
 }
 
-export function resumeWorkout(context: AppContext): void {
+export function restartIdleClock(context: AppContext): void {
   updateWorkout(context, workout => discardIdleTime(workout, context.services.clock.getTime()));
 }
 

@@ -43,6 +43,6 @@ export function isPlayable(exercise: CatalogExercise): boolean {
 }
 
 /** Resolves ids in order. It omits an id whose pack is not installed, as in a restored set. */
-export function resolveExercises(catalog: Catalog, exerciseIds: string[]): CatalogExercise[] {
+export function getExercisesByIds(catalog: Catalog, exerciseIds: string[]): CatalogExercise[] {
   return exerciseIds.flatMap(exerciseId => catalog.exercisesById.get(exerciseId) ?? []);
 }

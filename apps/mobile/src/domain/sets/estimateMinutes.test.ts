@@ -1,6 +1,6 @@
 import { bundledPacks, catalogSets } from '@pipstep/catalog';
 
-import { resolveExercises } from '@/domain/exercises/catalog';
+import { getExercisesByIds } from '@/domain/exercises/catalog';
 import { buildExercise, buildExercises, buildFreeCatalog } from '@test/builders';
 
 import { estimateMinutes } from './estimateMinutes';
@@ -24,7 +24,7 @@ describe.each([
   ['joy', 2, 5],
 ])('%s sets take %i to %i minutes', (origin, minimum, maximum) => {
   it.each(catalogSets.filter(set => set.origin === origin))('$name', set => {
-    const minutes = estimateMinutes(resolveExercises(catalog, set.exerciseIds), 1);
+    const minutes = estimateMinutes(getExercisesByIds(catalog, set.exerciseIds), 1);
 
     expect(minutes).toBeGreaterThanOrEqual(minimum);
     expect(minutes).toBeLessThanOrEqual(maximum);

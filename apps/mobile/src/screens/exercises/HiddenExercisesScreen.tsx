@@ -7,7 +7,7 @@ import { FlatList, View } from 'react-native';
 import { restoreHiddenExercise } from '@/application/workout/hideExercise';
 import { BackHeader } from '@/components/BackHeader';
 import { ExerciseRow } from '@/components/ExerciseRow';
-import { type CatalogExercise, resolveExercises } from '@/domain/exercises/catalog';
+import { type CatalogExercise, getExercisesByIds } from '@/domain/exercises/catalog';
 import { useAppStore, useSetting } from '@/hooks/useAppStore';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useOperationRunner } from '@/hooks/useOperationRunner';
@@ -22,7 +22,7 @@ export function HiddenExercisesScreen(): ReactElement {
       {scrollProps => (
         <FlatList
           {...scrollProps}
-          data={resolveExercises(catalog, hiddenExerciseIds)}
+          data={getExercisesByIds(catalog, hiddenExerciseIds)}
           renderItem={({ item }) => <HiddenExerciseCard exercise={item} />}
           ListEmptyComponent={
             <EmptyState

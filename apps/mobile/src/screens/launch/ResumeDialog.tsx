@@ -6,14 +6,14 @@ import { finishActiveWorkout } from '@/application/workout/endWorkout';
 import { closeResumePrompt } from '@/application/workout/startWorkout';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useOperationRunner } from '@/hooks/useOperationRunner';
-import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { useRollNavigation } from '@/hooks/useRollNavigation';
 import { formatWorkoutName } from '@/i18n/format';
 
 export function ResumeDialog(): ReactElement | null {
   const { t } = useTranslation();
   const workout = useAppStore(state => (state.isResumePromptOpen ? state.activeWorkout : null));
   const runOperation = useOperationRunner();
-  const { openActiveWorkout } = useWorkoutLauncher();
+  const { openActiveWorkout } = useRollNavigation();
 
   function handleResume(): void {
     runOperation(closeResumePrompt);

@@ -1,5 +1,5 @@
 import { Screen } from '@pipstep/ui';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
 
@@ -8,12 +8,15 @@ import { PromptActions } from './components/PromptActions';
 import { PromptView } from './components/PromptView';
 import { RollHeader } from './components/RollHeader';
 import { TurnActions } from './components/TurnActions';
+import { TurnMenu } from './components/TurnMenu';
 import { TurnView } from './components/TurnView';
 import { useIsRolling } from './useIsRolling';
 
 export function RollScreen(): ReactElement | null {
   const workout = useAppStore(state => state.activeWorkout);
   const isRolling = useIsRolling(workout);
+  // The menu stays mounted across turns, so it can close when a countdown advances beneath it.
+  const [menuTurnId, setMenuTurnId] = useState<string | null>(null);
 
   // The navigator removes this screen when the workout ends.
   if (!workout) {
@@ -21,22 +24,35 @@ export function RollScreen(): ReactElement | null {
   }
   const { stage } = workout.cursor;
   return (
-    <Screen
-      header={<RollHeader workout={workout} />}
-      footer={
-        stage.type === 'turn' ? (
-          <TurnActions workout={workout} turn={stage} isRolling={isRolling} />
+    <>
+      <Screen
+        header={<RollHeader workout={workout} />}
+        footer={
+          stage.type === 'turn' ? (
+            <TurnActions workout={workout} turn={stage} isRolling={isRolling} />
+          ) : (
+            <PromptActions workout={workout} reason={stage.reason} />
+          )
+        }
+      >
+        {stage.type === 'turn' ? (
+          <TurnView
+            key={stage.id}
+            workout={workout}
+            turn={stage}
+            isRolling={isRolling}
+            onOpenMenu={() => setMenuTurnId(stage.id)}
+          />
         ) : (
-          <PromptActions workout={workout} reason={stage.reason} />
-        )
-      }
-    >
-      {stage.type === 'turn' ? (
-        <TurnView key={stage.id} workout={workout} turn={stage} isRolling={isRolling} />
-      ) : (
-        <PromptView workout={workout} reason={stage.reason} />
-      )}
-      <KeepAwakeUntilIdle workout={workout} />
-    </Screen>
+          <PromptView workout={workout} reason={stage.reason} />
+        )}
+        <KeepAwakeUntilIdle workout={workout} />
+      </Screen>
+      <TurnMenu
+        turn={stage.type === 'turn' && stage.id === menuTurnId ? stage : null}
+        canHideExercise={workout.mode !== 'set'}
+        onClose={() => setMenuTurnId(null)}
+      />
+    </>
   );
 }

@@ -14,8 +14,8 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWorkoutSets } from '@/hooks/useWorkoutSets';
 import type { SetTabRoutes } from '@/navigation/routes';
 
-import { SetCard } from './components/SetCard';
 import { SetLimitDialog } from './components/SetLimitDialog';
+import { SetPreviewCard } from './components/SetPreviewCard';
 
 const INITIAL_CARD_COUNT = 4;
 
@@ -68,7 +68,7 @@ export function SetListScreen({ route }: BottomTabScreenProps<SetTabRoutes>): Re
             {...scrollProps}
             data={sets}
             initialNumToRender={INITIAL_CARD_COUNT}
-            renderItem={({ item }) => <SetCard set={item} />}
+            renderItem={({ item }) => <SetPreviewCard set={item} />}
             ListEmptyComponent={
               <EmptyState
                 icon={Plus}

@@ -1,4 +1,4 @@
-import { type CatalogExercise, isPlayable, resolveExercises } from '@/domain/exercises/catalog';
+import { type CatalogExercise, getExercisesByIds, isPlayable } from '@/domain/exercises/catalog';
 import { estimateMinutes } from '@/domain/sets/estimateMinutes';
 import { isSetLocked, type WorkoutSet } from '@/domain/sets/workoutSet';
 import { useAppStore, useSetting } from '@/hooks/useAppStore';
@@ -13,7 +13,7 @@ type SetContents = {
 export function useSetContents(set: WorkoutSet): SetContents {
   const catalog = useAppStore(state => state.catalog);
   const repScale = useSetting('repScale');
-  const exercises = resolveExercises(catalog, set.exerciseIds);
+  const exercises = getExercisesByIds(catalog, set.exerciseIds);
   const playableExercises = exercises.filter(isPlayable);
   const isLocked = isSetLocked(set, catalog.isPremium);
   return {

@@ -8,13 +8,13 @@ import { readTotals } from '@/application/history/readStatistics';
 import { BackHeader } from '@/components/BackHeader';
 import { useToday } from '@/hooks/useClockValue';
 import { useHistoryQuery } from '@/hooks/useHistoryQuery';
-import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
-import { useWorkoutPages } from '@/hooks/useWorkoutPages';
+import { useRollNavigation } from '@/hooks/useRollNavigation';
 
 import { CategorySplitCard } from './components/CategorySplitCard';
 import { TotalsCard } from './components/TotalsCard';
 import { WeekCard } from './components/WeekCard';
 import { WorkoutCard } from './components/WorkoutCard';
+import { useWorkoutPages } from './useWorkoutPages';
 
 const INITIAL_CARD_COUNT = 4;
 
@@ -23,7 +23,7 @@ export function StatsScreen(): ReactElement {
   const today = useToday();
   const totals = useHistoryQuery(readTotals, undefined);
   const { workouts, loadNextPage } = useWorkoutPages();
-  const { openNewWorkout } = useWorkoutLauncher();
+  const { openNewWorkout } = useRollNavigation();
   const header = <BackHeader title={t('stats.title')} />;
 
   if (totals.workoutCount === 0) {

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { playCue } from '@/application/workout/cues';
 import { WorkoutFigures } from '@/components/WorkoutFigures';
 import { useAppContext } from '@/hooks/useAppContext';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { Celebration } from './components/Celebration';
@@ -18,6 +19,7 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
   const context = useAppContext();
   const { workout, rewards } = route.params;
   const { status } = workout;
+  const runUnlessDoubleTap = useDoubleTapGuard(workout.endedAt);
   const hasFinishBonus = status === 'finished' && rewards !== null;
 
   useEffect(() => {
@@ -27,7 +29,12 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
     }
   }, [context, hasFinishBonus]);
 
-  const footer = <Button label={t('summary.home')} onPress={() => navigation.popToTop()} />;
+  const footer = (
+    <Button
+      label={t('summary.home')}
+      onPress={() => runUnlessDoubleTap(() => navigation.popToTop())}
+    />
+  );
 
   if (!rewards) {
     return (

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { useRollNavigation } from '@/hooks/useRollNavigation';
 import { formatWorkoutName, joinDetails } from '@/i18n/format';
 
 import { DiceFilterButton } from './DiceFilterButton';
@@ -15,7 +15,7 @@ import { DiceFilterButton } from './DiceFilterButton';
 export function DiceCard(): ReactElement {
   const { t } = useTranslation();
   const workout = useAppStore(state => state.activeWorkout);
-  const { openNewWorkout, openActiveWorkout } = useWorkoutLauncher();
+  const { openNewWorkout, openActiveWorkout } = useRollNavigation();
   const dieSize = useLayoutSize().isShortScreen ? 84 : 152;
 
   const { icon, title, hint, onPress } = workout

@@ -8,14 +8,14 @@ import { View } from 'react-native';
 
 import { type Appearance, MODE_APPEARANCE } from '@/components/appearance';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { useRollNavigation } from '@/hooks/useRollNavigation';
 
 type Tile = Appearance & { title: string; onPress: () => void };
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { openNewWorkout } = useWorkoutLauncher();
+  const { openNewWorkout } = useRollNavigation();
   const { isShortScreen, isLargeText } = useLayoutSize();
 
   const tiles: Tile[] = [

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ExerciseThumbnail } from '@/components/ExerciseThumbnail';
-import { resolveExercises } from '@/domain/exercises/catalog';
+import { DemoThumbnail } from '@/components/DemoThumbnail';
+import { getExercisesByIds } from '@/domain/exercises/catalog';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
@@ -34,8 +34,8 @@ export function PremiumCard({ title }: PremiumCardProps): ReactElement {
   return (
     <Card variant="main" className={isCompact ? 'items-center py-3.5' : 'items-center py-5.5'}>
       <View className="flex-row items-center pb-3.5">
-        {resolveExercises(catalog, FEATURED_EXERCISE_IDS).map((exercise, index) => (
-          <ExerciseThumbnail
+        {getExercisesByIds(catalog, FEATURED_EXERCISE_IDS).map((exercise, index) => (
+          <DemoThumbnail
             key={exercise.id}
             exercise={exercise}
             iconSize={isCompact ? 30 : 44}

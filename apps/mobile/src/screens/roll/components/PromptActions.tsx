@@ -4,14 +4,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Operation } from '@/application/appContext';
 import { finishActiveWorkout } from '@/application/workout/endWorkout';
-import { performWorkoutAction } from '@/application/workout/updateWorkout';
 import type { ActiveWorkout, PromptReason } from '@/domain/workout/types';
-import { useAppContext } from '@/hooks/useAppContext';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useOperationRunner } from '@/hooks/useOperationRunner';
 
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+import { useWorkoutDispatch } from '../useWorkoutDispatch';
 
 type PromptActionsProps = {
   workout: ActiveWorkout;
@@ -20,26 +18,19 @@ type PromptActionsProps = {
 
 export function PromptActions({ workout, reason }: PromptActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useAppContext().services;
+  const dispatchAction = useWorkoutDispatch();
   const runOperation = useOperationRunner();
-
-  // These buttons appear where Done and Skip were, under the second tap of a double tap.
-  function runUnlessDoubleTap(operation: Operation): void {
-    if (Math.abs(clock.getTime() - workout.lastActionAt) >= DOUBLE_TAP_TIMEOUT_MS) {
-      runOperation(operation);
-    }
-  }
+  const runUnlessDoubleTap = useDoubleTapGuard(workout.lastActionAt);
 
   const finishButton: ButtonProps = {
     icon: Flag,
     label: t('roll.finish'),
-    onPress: () => runUnlessDoubleTap(finishActiveWorkout),
+    onPress: () => runUnlessDoubleTap(() => runOperation(finishActiveWorkout)),
   };
   const rollButton: ButtonProps = {
     icon: Dices,
     label: t(reason === 'goalReached' ? 'roll.prompt.keepGoing' : 'roll.prompt.rollAgain'),
-    onPress: () =>
-      runUnlessDoubleTap(context => performWorkoutAction(context, { type: 'rollAgain' })),
+    onPress: () => runUnlessDoubleTap(() => dispatchAction({ type: 'rollAgain' })),
   };
 
   if (reason === 'setComplete') {

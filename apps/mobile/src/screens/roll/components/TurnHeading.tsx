@@ -1,4 +1,5 @@
 import { IconButton, Text } from '@pipstep/ui';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import type { ActiveWorkout, Turn } from '@/domain/workout/types';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 import { useWorkoutDispatch } from '../useWorkoutDispatch';
-import { TurnMenu } from './TurnMenu';
 
 /** A longer name would wrap at the display size and take its second line from the clip. */
 const MAX_DISPLAY_NAME_LENGTH = 16;
@@ -17,9 +17,10 @@ const MAX_DISPLAY_NAME_LENGTH = 16;
 type TurnHeadingProps = {
   workout: ActiveWorkout;
   turn: Turn;
+  onOpenMenu: () => void;
 };
 
-export function TurnHeading({ workout, turn }: TurnHeadingProps): ReactElement {
+export function TurnHeading({ workout, turn, onOpenMenu }: TurnHeadingProps): ReactElement {
   const { t } = useTranslation();
   const dispatchAction = useWorkoutDispatch();
   const { isShortScreen } = useLayoutSize();
@@ -41,7 +42,11 @@ export function TurnHeading({ workout, turn }: TurnHeadingProps): ReactElement {
           onPress={() => dispatchAction({ type: 'undo' })}
         />
       )}
-      <TurnMenu turn={turn} canHideExercise={workout.mode !== 'set'} />
+      <IconButton
+        icon={Ellipsis}
+        accessibilityLabel={t('common.moreOptions')}
+        onPress={onOpenMenu}
+      />
     </View>
   );
 }

@@ -6,33 +6,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hideExercise, restoreHiddenExercise } from '@/application/workout/hideExercise';
-import type { MenuItem } from '@/components/MenuSheet';
-import { OptionsMenu } from '@/components/OptionsMenu';
+import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
 import type { Turn } from '@/domain/workout/types';
 import { useOperationRunner } from '@/hooks/useOperationRunner';
 
 type TurnMenuProps = {
-  turn: Turn;
+  /** Null closes the menu. */
+  turn: Turn | null;
   canHideExercise: boolean;
+  onClose: () => void;
 };
 
-export function TurnMenu({ turn, canHideExercise }: TurnMenuProps): ReactElement {
+export function TurnMenu({ turn, canHideExercise, onClose }: TurnMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runOperation = useOperationRunner();
   const showToast = useToast();
-  const { id: exerciseId, name } = turn.exercise;
 
-  function handleRestore(): void {
+  function handleRestore(exerciseId: string): void {
     runOperation(context => restoreHiddenExercise(context, exerciseId));
   }
 
-  function handleHide(): void {
+  function handleHide(openTurn: Turn): void {
+    const { id, name } = openTurn.exercise;
     runOperation(context => {
-      if (hideExercise(context, turn) === 'hidden') {
+      if (hideExercise(context, openTurn) === 'hidden') {
         showToast({
           message: t('roll.menu.hidden', { name }),
-          action: { label: t('common.undo'), onPress: handleRestore },
+          action: { label: t('common.undo'), onPress: () => handleRestore(id) },
         });
       } else {
         showToast({ message: t('roll.menu.lastExercise') });
@@ -40,21 +41,29 @@ export function TurnMenu({ turn, canHideExercise }: TurnMenuProps): ReactElement
     });
   }
 
-  const detailsItem: MenuItem = {
-    icon: Info,
-    tone: 'sage',
-    title: t('roll.menu.details'),
-    onPress: () => navigation.navigate('ExerciseDetail', { exerciseId }),
-  };
-  const hideItem: MenuItem = {
-    icon: EyeOff,
-    tone: 'ochre',
-    title: t('roll.menu.hide'),
-    subtitle: t('roll.menu.hideHint'),
-    onPress: handleHide,
-  };
+  function buildMenuItems(openTurn: Turn): MenuItem[] {
+    const detailsItem: MenuItem = {
+      icon: Info,
+      tone: 'sage',
+      title: t('roll.menu.details'),
+      onPress: () => navigation.navigate('ExerciseDetail', { exerciseId: openTurn.exercise.id }),
+    };
+    const hideItem: MenuItem = {
+      icon: EyeOff,
+      tone: 'ochre',
+      title: t('roll.menu.hide'),
+      subtitle: t('roll.menu.hideHint'),
+      onPress: () => handleHide(openTurn),
+    };
+    return canHideExercise ? [detailsItem, hideItem] : [detailsItem];
+  }
 
   return (
-    <OptionsMenu title={name} items={canHideExercise ? [detailsItem, hideItem] : [detailsItem]} />
+    <MenuSheet
+      isOpen={turn !== null}
+      onClose={onClose}
+      title={turn?.exercise.name ?? ''}
+      items={turn ? buildMenuItems(turn) : []}
+    />
   );
 }

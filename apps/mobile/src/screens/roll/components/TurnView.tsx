@@ -20,9 +20,10 @@ type TurnViewProps = {
   workout: ActiveWorkout;
   turn: Turn;
   isRolling: boolean;
+  onOpenMenu: () => void;
 };
 
-export function TurnView({ workout, turn, isRolling }: TurnViewProps): ReactElement {
+export function TurnView({ workout, turn, isRolling, onOpenMenu }: TurnViewProps): ReactElement {
   const { exercise } = turn;
   // Called before the early return, so the download starts while the dice are rolling.
   const demo = useExerciseDemo(exercise.mediaId);
@@ -33,7 +34,7 @@ export function TurnView({ workout, turn, isRolling }: TurnViewProps): ReactElem
   if (isRolling) {
     return <RollingDice turn={turn} />;
   }
-  const heading = <TurnHeading workout={workout} turn={turn} />;
+  const heading = <TurnHeading workout={workout} turn={turn} onOpenMenu={onOpenMenu} />;
   const amountCard =
     exercise.kind === 'reps' ? <RepsCard turn={turn} /> : <CountdownCard turn={turn} />;
   const instructions = <Text color="muted">{exercise.instructions}</Text>;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list';
 
-import { resolveExercises } from '@/domain/exercises/catalog';
+import { getExercisesByIds } from '@/domain/exercises/catalog';
 import { estimateMinutes } from '@/domain/sets/estimateMinutes';
 import { MAX_SET_EXERCISE_COUNT } from '@/domain/sets/workoutSet';
 import { useAppStore, useSetting } from '@/hooks/useAppStore';
@@ -47,7 +47,7 @@ export function DraftList({
   useEffect(() => () => hideUndoToastRef.current?.(), []);
 
   const exerciseIds = items.map(item => item.exerciseId);
-  const minutes = estimateMinutes(resolveExercises(catalog, exerciseIds), repScale);
+  const minutes = estimateMinutes(getExercisesByIds(catalog, exerciseIds), repScale);
 
   function getName({ exerciseId }: DraftItem): string {
     return catalog.exercisesById.get(exerciseId)?.name ?? t('sets.editor.missingExercise');

@@ -9,12 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { deleteUserSet, duplicateSet } from '@/application/sets/userSets';
 import { DeleteDialog } from '@/components/DeleteDialog';
 import type { MenuItem } from '@/components/MenuSheet';
-import { OptionsMenu } from '@/components/OptionsMenu';
 import { MAX_USER_SET_COUNT, type WorkoutSet } from '@/domain/sets/workoutSet';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useOperationRunner } from '@/hooks/useOperationRunner';
 import { openNewUserSet } from '@/navigation/openNewUserSet';
 
+import { OptionsMenu } from './OptionsMenu';
 import { SetLimitDialog } from './SetLimitDialog';
 
 type SetMenuProps = {

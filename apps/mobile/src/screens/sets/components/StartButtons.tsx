@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import type { WorkoutSet } from '@/domain/sets/workoutSet';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { useRollNavigation } from '@/hooks/useRollNavigation';
 
 type StartButtonsProps = {
   set: WorkoutSet;
@@ -16,7 +16,7 @@ type StartButtonsProps = {
 
 export function StartButtons({ set, isDisabled }: StartButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { openNewWorkout } = useWorkoutLauncher();
+  const { openNewWorkout } = useRollNavigation();
   const { isLargeText } = useLayoutSize();
   const buttonClassName = isLargeText ? 'shrink grow px-2.5' : 'flex-1 px-3';
 

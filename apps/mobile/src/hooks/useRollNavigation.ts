@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { type StartRequest, startWorkout } from '@/application/workout/startWorkout';
-import { resumeWorkout } from '@/application/workout/updateWorkout';
+import { restartIdleClock } from '@/application/workout/updateWorkout';
 
 import { useOperationRunner } from './useOperationRunner';
 
-type WorkoutLauncher = {
+type RollNavigation = {
   openNewWorkout: (request: StartRequest) => void;
   openActiveWorkout: () => void;
 };
 
-export function useWorkoutLauncher(): WorkoutLauncher {
+export function useRollNavigation(): RollNavigation {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runOperation = useOperationRunner();
@@ -37,7 +37,7 @@ export function useWorkoutLauncher(): WorkoutLauncher {
 
   function openActiveWorkout(): void {
     runOperation(context => {
-      resumeWorkout(context);
+      restartIdleClock(context);
       navigation.navigate('Roll');
     });
   }

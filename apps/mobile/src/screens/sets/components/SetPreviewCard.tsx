@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ExerciseThumbnail } from '@/components/ExerciseThumbnail';
+import { DemoThumbnail } from '@/components/DemoThumbnail';
 import type { WorkoutSet } from '@/domain/sets/workoutSet';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { joinDetails } from '@/i18n/format';
@@ -15,11 +15,11 @@ import { useSetContents } from '../useSetContents';
 
 const TILE_COUNT = 5;
 
-type SetCardProps = {
+type SetPreviewCardProps = {
   set: WorkoutSet;
 };
 
-export function SetCard({ set }: SetCardProps): ReactElement {
+export function SetPreviewCard({ set }: SetPreviewCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useLayoutSize();
@@ -48,7 +48,7 @@ export function SetCard({ set }: SetCardProps): ReactElement {
       <View aria-hidden className="flex-row px-2.75 pb-2.5">
         {exercises.slice(0, thumbnailCount).map((exercise, index) => (
           <View key={index} className="w-1/5 px-0.75">
-            <ExerciseThumbnail exercise={exercise} className="aspect-square" />
+            <DemoThumbnail exercise={exercise} className="aspect-square" />
           </View>
         ))}
         {exercises.length > thumbnailCount && (

@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { deleteEndedWorkout } from '@/application/history/workoutHistory';
+import { AppContextProvider } from '@/hooks/useAppContext';
 import { createTestContext, seedWorkout } from '@test/testContext';
 
-import { AppContextProvider } from './useAppContext';
 import { useWorkoutPages } from './useWorkoutPages';
 
 /** Seeds workouts with the ids 0 to 44, of which 44 is the newest. */

@@ -5,9 +5,8 @@ import {
   WORKOUT_PAGE_SIZE,
   type WorkoutListItem,
 } from '@/application/history/workoutHistory';
-
-import { useAppContext } from './useAppContext';
-import { useAppStore } from './useAppStore';
+import { useAppContext } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppStore';
 
 type WorkoutPages = { workouts: WorkoutListItem[]; loadNextPage: () => void };
 

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type MenuItem, MenuSheet } from './MenuSheet';
+import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
 
 type OptionsMenuProps = {
   title: string;
