@@ -1,6 +1,7 @@
 import { Notice, Screen, Text } from '@pipstep/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
 import { DetailHeading } from '@/components/DetailHeading';
@@ -15,6 +16,8 @@ import { SetMenu } from './components/SetMenu';
 import { StartButtons } from './components/StartButtons';
 import { getSetAppearance } from './setAppearance';
 import { useSetContents } from './useSetContents';
+
+const INITIAL_CARD_COUNT = 7;
 
 export function SetDetailScreen({ route }: RootScreenProps<'SetDetail'>): ReactElement | null {
   const set = useWorkoutSets().find(({ id }) => id === route.params.setId);
@@ -31,13 +34,8 @@ function SetDetail({ set }: SetDetailProps): ReactElement {
   const { exercises, playableCount, estimatedMinutes, isLocked } = useSetContents(set);
   const omittedCount = set.exerciseIds.length - playableCount;
 
-  return (
-    <Screen
-      header={<BackHeader trailing={!isLocked && <SetMenu set={set} />} />}
-      footer={
-        isLocked ? <PaywallButton /> : <StartButtons set={set} isDisabled={playableCount === 0} />
-      }
-    >
+  const listHeader = (
+    <View className="gap-3">
       <DetailHeading
         {...getSetAppearance(set)}
         title={set.name}
@@ -56,9 +54,28 @@ function SetDetail({ set }: SetDetailProps): ReactElement {
           }
         />
       )}
-      {exercises.map((exercise, index) => (
-        <SetExerciseCard key={index} exercise={exercise} />
-      ))}
+    </View>
+  );
+
+  return (
+    <Screen
+      mode="list"
+      header={<BackHeader trailing={!isLocked && <SetMenu set={set} />} />}
+      footer={
+        isLocked ? <PaywallButton /> : <StartButtons set={set} isDisabled={playableCount === 0} />
+      }
+    >
+      {scrollProps => (
+        <FlatList
+          {...scrollProps}
+          data={exercises}
+          // A set may hold an exercise twice.
+          keyExtractor={(_, index) => String(index)}
+          initialNumToRender={INITIAL_CARD_COUNT}
+          renderItem={({ item }) => <SetExerciseCard exercise={item} />}
+          ListHeaderComponent={listHeader}
+        />
+      )}
     </Screen>
   );
 }
