@@ -75,6 +75,16 @@ it('returns a removed exercise to its index on Undo', async () => {
   expect(getSavedIds()).toEqual(['squat', 'push-up']);
 });
 
+it('ignores Undo once the set is full again', async () => {
+  await editSet(['push-up', ...Array<string>(29).fill('squat')]);
+  await pressButtons('Move or remove Push-up', 'Remove', 'Add exercises');
+  await pressControl('checkbox', 'Squat');
+
+  await pressButtons('Add 1', 'Undo');
+
+  expect(screen.getByText('Exercises · 30 of 30')).toBeOnTheScreen();
+});
+
 it('keeps the draft when leaving is cancelled', async () => {
   await editSet();
   await enterText('Name', 'Changed');

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { reorderItems } from 'react-native-reorderable-list';
 
+import { MAX_SET_EXERCISE_COUNT } from '@/domain/sets/workoutSet';
+
 /** A set may hold an exercise twice, so each item has its own key. */
 export type DraftItem = { key: string; exerciseId: string };
 
@@ -45,7 +47,9 @@ export function useDraftItems(
     removeItem: item => updateItems(items => items.filter(other => other !== item)),
     restoreItem: (item, index) =>
       updateItems(items =>
-        items.includes(item) ? items : [...items.slice(0, index), item, ...items.slice(index)],
+        items.includes(item) || items.length >= MAX_SET_EXERCISE_COUNT
+          ? items
+          : [...items.slice(0, index), item, ...items.slice(index)],
       ),
   };
 }
