@@ -33,3 +33,15 @@ test('sets over the limit', async ({ page, captureState }) => {
   await chooseBackupFile(page, buildBackupFile({ sets: sets.slice(2) }));
   await captureState('backup-confirm-omitted-sets', /^Over the limit of 100 sets/);
 });
+
+test('refused files', async ({ page, captureState }) => {
+  await openBackupScreen(page);
+  await chooseBackupFile(page, '');
+  await captureState('backup-empty-file', /^That file is empty/);
+  await chooseBackupFile(page, '{}');
+  await captureState('backup-foreign-file', /^That file isn't a Pipstep backup/);
+  await chooseBackupFile(page, '{"format":"pipstep-backup","version":2}');
+  await captureState('backup-newer-file', /^That backup is from a newer Pipstep/);
+  await chooseBackupFile(page, buildBackupFile({ xpTotal: -1 }));
+  await captureState('backup-invalid-field', /^That backup has an invalid value/);
+});

@@ -3,6 +3,7 @@ import { getCheckbox } from '../support/locators';
 import { pressButtons } from '../support/navigation';
 import { buildDiceFilterFile } from './support/backupFiles';
 import { test } from './support/gallery';
+import { completeExercises, rollDice } from './support/workoutSteps';
 
 const FILTER_BUTTON_NAME = /^What the dice can roll/;
 
@@ -25,4 +26,21 @@ test('hidden exercises', async ({ page, openApp, captureState }) => {
   await restoreBackup(page, buildDiceFilterFile({ hiddenExerciseIds }));
   await pressButtons(page, FILTER_BUTTON_NAME, /^Hidden exercises/);
   await captureState('filter-hidden-exercises', 'Burpee');
+});
+
+test('empty pool on Home', async ({ page, openApp, captureState }) => {
+  await openApp();
+  await restoreBackup(page, buildDiceFilterFile({ difficulties: [] }));
+  await pressButtons(page, 'Tap to roll');
+  await captureState('home-toast-nothing-to-roll', /^No moves to roll/);
+});
+
+test('empty pool during a workout', async ({ page, openApp, captureState }) => {
+  await openApp();
+  await rollDice(page, 'Endless');
+  await pressButtons(page, 'Back');
+  await restoreBackup(page, buildDiceFilterFile({ difficulties: [] }));
+  await pressButtons(page, 'Resume workout');
+  await completeExercises(page, 1);
+  await captureState('roll-empty-pool', 'No moves to roll');
 });
