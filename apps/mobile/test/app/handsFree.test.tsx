@@ -81,6 +81,16 @@ describe('"Continue automatically"', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('8');
   });
 
+  it('does not reopen the menu when its advance is undone', async () => {
+    await startCountdown('Continue automatically');
+    await pressButtons('More options');
+    await advanceTime(COUNTDOWN_MS);
+
+    await pressButtons('Undo Side plank');
+
+    expect(screen.queryByText('About this exercise')).toBeNull();
+  });
+
   it('does not advance in the background', async () => {
     const context = await startCountdown('Continue automatically');
 

@@ -1,6 +1,7 @@
 import { Screen } from '@pipstep/ui';
 import { type ReactElement, useState } from 'react';
 
+import type { WorkoutCursor } from '@/domain/workout/types';
 import { useAppStore } from '@/hooks/useAppStore';
 
 import { KeepAwakeUntilIdle } from './components/KeepAwakeUntilIdle';
@@ -16,7 +17,8 @@ export function RollScreen(): ReactElement | null {
   const workout = useAppStore(state => state.activeWorkout);
   const isRolling = useIsRolling(workout);
   // The menu stays mounted across turns, so it can close when a countdown advances beneath it.
-  const [menuTurnId, setMenuTurnId] = useState<string | null>(null);
+  // It is tied to the cursor and not to the turn's id, which Undo brings back.
+  const [menuCursor, setMenuCursor] = useState<WorkoutCursor | null>(null);
 
   // The navigator removes this screen when the workout ends.
   if (!workout) {
@@ -41,7 +43,7 @@ export function RollScreen(): ReactElement | null {
             workout={workout}
             turn={stage}
             isRolling={isRolling}
-            onOpenMenu={() => setMenuTurnId(stage.id)}
+            onOpenMenu={() => setMenuCursor(workout.cursor)}
           />
         ) : (
           <PromptView workout={workout} reason={stage.reason} />
@@ -49,9 +51,9 @@ export function RollScreen(): ReactElement | null {
         <KeepAwakeUntilIdle workout={workout} />
       </Screen>
       <TurnMenu
-        turn={stage.type === 'turn' && stage.id === menuTurnId ? stage : null}
+        turn={stage.type === 'turn' && workout.cursor === menuCursor ? stage : null}
         canHideExercise={workout.mode !== 'set'}
-        onClose={() => setMenuTurnId(null)}
+        onClose={() => setMenuCursor(null)}
       />
     </>
   );
