@@ -1,14 +1,5 @@
 import { DIFFICULTIES } from '@pipstep/catalog';
-import {
-  Button,
-  Card,
-  Chip,
-  IconTile,
-  ListRow,
-  SectionHeader,
-  Sheet,
-  SwitchRow,
-} from '@pipstep/ui';
+import { Button, Card, IconTile, ListRow, SectionHeader, Sheet, SwitchRow } from '@pipstep/ui';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -31,6 +22,7 @@ import { useSettingsUpdate } from '@/hooks/useSettingsUpdate';
 import { formatNumber } from '@/i18n/format';
 
 import type { Appearance } from './appearance';
+import { ChipGroup } from './ChipGroup';
 
 const RESTRICTION_APPEARANCE: Record<Restriction, Appearance> = {
   noJumping: { icon: VolumeX, tone: 'rose' },
@@ -94,17 +86,13 @@ export function DiceFilterSheet({ isOpen, onClose }: DiceFilterSheetProps): Reac
       </Card>
       <SectionHeader title={t('diceFilter.difficulty')} />
       <View className="flex-row flex-wrap gap-2">
-        {DIFFICULTIES.map(difficulty => (
-          <Chip
-            key={difficulty}
-            label={t(`common.difficulty.${difficulty}`)}
-            isSelected={difficulties.includes(difficulty)}
-            onSelectedChange={() =>
-              setChanges({ ...changes, difficulties: toggleItem(difficulties, difficulty) })
-            }
-            className="grow justify-center px-2.5"
-          />
-        ))}
+        <ChipGroup
+          values={DIFFICULTIES}
+          selectedValues={difficulties}
+          getLabel={difficulty => t(`common.difficulty.${difficulty}`)}
+          onChange={values => setChanges({ ...changes, difficulties: values })}
+          chipClassName="grow justify-center px-2.5"
+        />
       </View>
       <Card padding="rows" onPress={() => navigation.navigate('HiddenExercises')}>
         <ListRow

@@ -29,6 +29,17 @@ function savePremium({ database, store }: AppContext, premium: boolean): void {
   store.setState({ catalog: loadCatalog(database) });
 }
 
+function applyPurchaseStatus(
+  context: AppContext,
+  methodName: keyof Billing,
+  status: PurchaseStatus,
+): void {
+  reportFailure(context, methodName, status);
+  if (status === 'success') {
+    savePremium(context, true);
+  }
+}
+
 export async function fetchPremiumProduct(context: AppContext): Promise<PremiumProductResult> {
   const result = await context.services.billing.getProducts();
   reportFailure(context, 'getProducts', result.status);
@@ -41,19 +52,13 @@ export async function fetchPremiumProduct(context: AppContext): Promise<PremiumP
 
 export async function buyPremium(context: AppContext): Promise<PurchaseStatus> {
   const { status } = await context.services.billing.buy(PREMIUM_PRODUCT_ID);
-  reportFailure(context, 'buy', status);
-  if (status === 'success') {
-    savePremium(context, true);
-  }
+  applyPurchaseStatus(context, 'buy', status);
   return status;
 }
 
 export async function restorePremium(context: AppContext): Promise<PurchaseStatus> {
   const { status } = await context.services.billing.restore();
-  reportFailure(context, 'restore', status);
-  if (status === 'success') {
-    savePremium(context, true);
-  }
+  applyPurchaseStatus(context, 'restore', status);
   return status;
 }
 

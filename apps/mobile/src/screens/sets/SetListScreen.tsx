@@ -8,14 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
-import { MAX_USER_SET_COUNT } from '@/domain/sets/workoutSet';
-import { useAppStore } from '@/hooks/useAppStore';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWorkoutSets } from '@/hooks/useWorkoutSets';
 import type { SetTabRoutes } from '@/navigation/routes';
 
 import { SetLimitDialog } from './components/SetLimitDialog';
 import { SetPreviewCard } from './components/SetPreviewCard';
+import { useIsAtSetLimit } from './useIsAtSetLimit';
 
 const INITIAL_CARD_COUNT = 4;
 
@@ -24,7 +23,7 @@ export function SetListScreen({ route }: BottomTabScreenProps<SetTabRoutes>): Re
   const navigation = useNavigation();
   const { isLargeText } = useLayoutSize();
   const sets = useWorkoutSets().filter(set => set.origin === route.name);
-  const isAtSetLimit = useAppStore(state => state.userSets.length >= MAX_USER_SET_COUNT);
+  const isAtSetLimit = useIsAtSetLimit();
   const [isLimitDialogOpen, setIsLimitDialogOpen] = useState(false);
 
   function handleNewSet(): void {

@@ -1,10 +1,10 @@
 import { CATEGORIES, DIFFICULTIES, EXERCISE_KINDS } from '@pipstep/catalog';
-import { Chip, SearchField } from '@pipstep/ui';
+import { SearchField } from '@pipstep/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { toggleItem } from '@/domain/toggleItem';
+import { ChipGroup } from '@/components/ChipGroup';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 import type { ExerciseSearch } from '../useExerciseSearch';
@@ -20,36 +20,28 @@ export function SearchControls({ search }: SearchControlsProps): ReactElement {
   // On a short screen, two chip rows and the keyboard would leave no room for a result.
   const hasSingleChipRow = useLayoutSize().isShortScreen && search.inputText !== '';
 
-  const categoryChips = CATEGORIES.map(category => (
-    <Chip
-      key={category}
-      label={t(`common.category.${category}`)}
-      isSelected={categories.includes(category)}
-      onSelectedChange={() =>
-        search.changeFilters({ categories: toggleItem(categories, category) })
-      }
+  const categoryChips = (
+    <ChipGroup
+      values={CATEGORIES}
+      selectedValues={categories}
+      getLabel={category => t(`common.category.${category}`)}
+      onChange={values => search.changeFilters({ categories: values })}
     />
-  ));
+  );
   const kindAndDifficultyChips = (
     <>
-      {EXERCISE_KINDS.map(kind => (
-        <Chip
-          key={kind}
-          label={t(`common.kind.${kind}`)}
-          isSelected={kinds.includes(kind)}
-          onSelectedChange={() => search.changeFilters({ kinds: toggleItem(kinds, kind) })}
-        />
-      ))}
-      {DIFFICULTIES.map(difficulty => (
-        <Chip
-          key={difficulty}
-          label={t(`common.difficulty.${difficulty}`)}
-          isSelected={difficulties.includes(difficulty)}
-          onSelectedChange={() =>
-            search.changeFilters({ difficulties: toggleItem(difficulties, difficulty) })
-          }
-        />
-      ))}
+      <ChipGroup
+        values={EXERCISE_KINDS}
+        selectedValues={kinds}
+        getLabel={kind => t(`common.kind.${kind}`)}
+        onChange={values => search.changeFilters({ kinds: values })}
+      />
+      <ChipGroup
+        values={DIFFICULTIES}
+        selectedValues={difficulties}
+        getLabel={difficulty => t(`common.difficulty.${difficulty}`)}
+        onChange={values => search.changeFilters({ difficulties: values })}
+      />
     </>
   );
 

@@ -1,20 +1,21 @@
-import { useToast } from '@pipstep/ui';
+import { IconButton, useToast } from '@pipstep/ui';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { deleteUserSet, duplicateSet } from '@/application/sets/userSets';
 import { DeleteDialog } from '@/components/DeleteDialog';
-import type { MenuItem } from '@/components/MenuSheet';
-import { MAX_USER_SET_COUNT, type WorkoutSet } from '@/domain/sets/workoutSet';
-import { useAppStore } from '@/hooks/useAppStore';
+import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
+import type { WorkoutSet } from '@/domain/sets/workoutSet';
 import { useOperationRunner } from '@/hooks/useOperationRunner';
 import { openNewUserSet } from '@/navigation/openNewUserSet';
 
-import { OptionsMenu } from './OptionsMenu';
+import { useIsAtSetLimit } from '../useIsAtSetLimit';
 import { SetLimitDialog } from './SetLimitDialog';
 
 type SetMenuProps = {
@@ -26,12 +27,12 @@ export function SetMenu({ set }: SetMenuProps): ReactElement {
   const navigation = useNavigation();
   const runOperation = useOperationRunner();
   const showToast = useToast();
-  const isAtSetLimit = useAppStore(state => state.userSets.length >= MAX_USER_SET_COUNT);
-  const [openDialog, setOpenDialog] = useState<'limit' | 'delete' | null>(null);
+  const isAtSetLimit = useIsAtSetLimit();
+  const [openOverlay, setOpenOverlay] = useState<'menu' | 'limit' | 'delete' | null>(null);
 
   function handleDuplicate(): void {
     if (isAtSetLimit) {
-      setOpenDialog('limit');
+      setOpenOverlay('limit');
       return;
     }
     runOperation(context => {
@@ -64,21 +65,30 @@ export function SetMenu({ set }: SetMenuProps): ReactElement {
     tone: 'terracotta',
     title: t('common.delete'),
     titleColor: 'danger-text',
-    onPress: () => setOpenDialog('delete'),
+    onPress: () => setOpenOverlay('delete'),
   };
 
   return (
     <>
-      <OptionsMenu
-        title={set.name}
-        items={set.origin === 'user' ? [editItem, duplicateItem, deleteItem] : [duplicateItem]}
-      />
-      <SetLimitDialog isOpen={openDialog === 'limit'} onClose={() => setOpenDialog(null)} />
+      <View>
+        <IconButton
+          icon={Ellipsis}
+          accessibilityLabel={t('common.moreOptions')}
+          onPress={() => setOpenOverlay('menu')}
+        />
+        <MenuSheet
+          isOpen={openOverlay === 'menu'}
+          onClose={() => setOpenOverlay(null)}
+          title={set.name}
+          items={set.origin === 'user' ? [editItem, duplicateItem, deleteItem] : [duplicateItem]}
+        />
+      </View>
+      <SetLimitDialog isOpen={openOverlay === 'limit'} onClose={() => setOpenOverlay(null)} />
       <DeleteDialog
-        isOpen={openDialog === 'delete'}
+        isOpen={openOverlay === 'delete'}
         title={t('sets.detail.deleteTitle')}
         message={t('sets.detail.deleteMessage', { name: set.name })}
-        onClose={() => setOpenDialog(null)}
+        onClose={() => setOpenOverlay(null)}
         onDelete={handleDelete}
       />
     </>
